@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/constants/theme';
+
+import { RowGroup } from './card';
+import { Text } from './text';
+
+export type Detail = { label: string; value: string; tone?: Tone };
+
+export function DetailRow({ label, value, tone }: Detail): ReactElement {
+  return (
+    <View accessible className="flex-row items-center justify-between gap-4 py-3">
+      <View className="max-w-[50%]">
+        <Text variant="label">{label}</Text>
+      </View>
+      <Text variant="strong" tone={tone} className="min-w-0 flex-1 text-right">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function DetailList({ rows }: { rows: readonly Detail[] }): ReactElement {
+  return (
+    <RowGroup>
+      {rows.map((row) => (
+        <DetailRow key={row.label} {...row} />
+      ))}
+    </RowGroup>
+  );
+}

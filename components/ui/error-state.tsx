@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/device/use-announcement';
+
+import { EmptyState } from './empty-state';
+
+type ErrorStateProps = { title?: string; message: string; onRetry: () => void };
+
+export function ErrorState({
+  title = 'That didn’t load',
+  message,
+  onRetry,
+}: ErrorStateProps): ReactElement {
+  useAnnouncement(message);
+  return (
+    <View role="alert">
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={title}
+        message={message}
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
+    </View>
+  );
+}

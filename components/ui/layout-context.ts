@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+import type { ViewStyle } from 'react-native';
+
+export const SidebarContext = createContext(false);
+export const OnNavyContext = createContext(false);
+export const ContentStyleContext = createContext<ViewStyle>({});
+
+/** True when the desktop sidebar is showing beside this screen. */
+export function useHasSidebar(): boolean {
+  return useContext(SidebarContext);
+}
+
+/** The padding and column width for a list that scrolls inside `<Screen scroll={false}>`. */
+export function useContentStyle(): ViewStyle {
+  return useContext(ContentStyleContext);
+}
