@@ -34,7 +34,6 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const messageId = useId();
-  const ground = input.readOnly ? 'bg-sheet' : 'bg-card';
 
   return (
     <Field
@@ -47,7 +46,7 @@ export function TextField({
       <View
         className={classNames(
           'flex-row items-center rounded-field border',
-          ground,
+          input.readOnly ? 'bg-sheet' : 'bg-card',
           error ? 'border-danger' : 'border-line-strong',
         )}
       >
@@ -68,12 +67,12 @@ export function TextField({
           }}
           // Safari on a phone zooms in on a field with text under 16 px.
           className={classNames(
-            'min-w-0 flex-1 rounded-field py-3 pr-3 text-[1rem] text-ink web:outline-none',
+            'min-w-0 flex-1 rounded-field py-3 pr-3 text-[1rem] web:outline-none',
             icon ? 'pl-10' : 'pl-3',
-            ground,
             input.multiline ? 'min-h-24' : 'min-h-[46px]',
           )}
-          style={{ fontFamily: fonts.regular }}
+          // Inline, because Tailwind's reset outranks a colour class while the field is empty.
+          style={{ fontFamily: fonts.regular, color: colors.ink.DEFAULT }}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
           {...input}
         />
