@@ -1,0 +1,13 @@
+/** Past any of these, the answer is a quick refusal. */
+export const limits = {
+  jsonBytes: 100 * 1024,
+  fileBytes: 20 * 1024 * 1024,
+  fileRows: 100_000,
+  nameLength: 200,
+  noteLength: 2_000,
+  pageDefault: 50,
+  pageMost: 200,
+  yearsAhead: 2,
+  daysBack: 90,
+  daysInPosting: 200,
+} as const;
