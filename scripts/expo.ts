@@ -1,0 +1,24 @@
+import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+
+const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Runs Expo's CLI so that it needs no internet, Expo account or display. */
+export const spawnExpo = (args: string[], options: SpawnOptions = {}): ChildProcess =>
+  spawn(process.execPath, [EXPO_CLI, ...args], {
+    stdio: 'inherit',
+    ...options,
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      ...process.env,
+      ...options.env,
+    },
+  });
+
+export async function runExpo(args: string[], options?: SpawnOptions): Promise<void> {
+  const [code] = await once(spawnExpo(args, options), 'exit');
+  if (code !== 0) throw new Error(`expo ${args.join(' ')} failed.`);
+}

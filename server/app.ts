@@ -1,0 +1,18 @@
+import express, { type Express } from 'express';
+import type { Context } from './context';
+import { endpoints } from './endpoints';
+import { apiRouter } from './http/api-router';
+import { answerFailure } from './http/failures';
+import { logRequests } from './http/request-log';
+import { securityHeaders } from './http/security-headers';
+import { webApp } from './http/web-app';
+
+export function createApp(context: Context, webFolder?: string): Express {
+  const app = express()
+    .set('trust proxy', context.settings.TRUSTED_PROXIES)
+    .set('etag', false)
+    .use(logRequests(context.logger), securityHeaders())
+    .use('/api', apiRouter(context, endpoints));
+  if (webFolder) app.use(webApp(webFolder));
+  return app.use(answerFailure(context.logger));
+}

@@ -1,0 +1,24 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+/** The driver's own error. Drizzle's wrapper holds the query's parameters, which must stay private. */
+export const withoutQuery = (error: unknown): unknown =>
+  error instanceof DrizzleQueryError ? error.cause : error;
+
+export function violates(error: unknown, constraint: string): boolean {
+  const cause = withoutQuery(error);
+  return cause instanceof pg.DatabaseError && cause.constraint === constraint;
+}
+
+// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+const awayStates = /^(08|53|57)/;
+// pg gives these no code.
+const awayMessages =
+  /^(Connection terminated|timeout exceeded|Client has encountered|Client was closed)/;
+
+export function isDatabaseAway(error: unknown): boolean {
+  const cause = withoutQuery(error);
+  if (cause instanceof pg.DatabaseError) return awayStates.test(cause.code ?? '');
+  if (cause instanceof AggregateError) return cause.errors.some(isDatabaseAway);
+  return cause instanceof Error && ('syscall' in cause || awayMessages.test(cause.message));
+}

@@ -1,0 +1,125 @@
+import { punchSources, punchTypes, timesheetStatuses } from '@earlybell/domain/contract/shapes';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, isPosition } from './columns';
+import { employees } from './employees';
+import { jobs } from './jobs';
+
+export const punchType = pgEnum('punch_type', punchTypes);
+export const punchSource = pgEnum('punch_source', punchSources);
+export const timesheetStatus = pgEnum('timesheet_status', timesheetStatuses);
+
+/** Exists from the accept. */
+export const timesheets = pgTable(
+  'timesheets',
+  {
+    jobId: uuid()
+      .primaryKey()
+      .references(() => jobs.id),
+    /** The job's date, which never changes, so that a period is read from this table's indexes. */
+    date: date().notNull(),
+    status: timesheetStatus().notNull().default('pending'),
+    approvedBy: uuid().references(() => employees.id),
+    editedAt: instant(),
+    editReason: text(),
+    disputeNote: text(),
+    /** The sum of this job's lines in closed pay periods. */
+    minutesPaid: integer().notNull().default(0),
+
+    // `refreshTimesheets` derives the rest from the punches, for SQL to filter and sum by.
+    minutesWorked: integer().notNull().default(0),
+    firstInAt: instant(),
+    punchedIn: boolean().notNull().default(false),
+    flaggedFrom: instant(),
+  },
+  (table) => [
+    index('timesheets_by_date').on(table.date, table.jobId),
+    index('timesheets_pending')
+      .on(table.date, table.jobId)
+      .where(sql`${table.status} = 'pending'`),
+    index('timesheets_unpaid')
+      .on(table.date)
+      .where(sql`${table.status} = 'approved' and ${table.minutesWorked} <> ${table.minutesPaid}`),
+    check('timesheets_minutes', sql`${table.minutesWorked} >= 0`),
+    check(
+      'timesheets_approval_has_approver',
+      sql`(${table.status} = 'approved') = (${table.approvedBy} is not null)`,
+    ),
+  ],
+);
+
+export const punches = pgTable(
+  'punches',
+  {
+    id: uuid().primaryKey(),
+    /** Orders punches that share an instant. */
+    sequence: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
+    jobId: uuid()
+      .notNull()
+      .references(() => timesheets.jobId),
+    personId: uuid()
+      .notNull()
+      .references(() => employees.id),
+    type: punchType().notNull(),
+    at: instant().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    source: punchSource().notNull(),
+    editReason: text(),
+    editedBy: uuid().references(() => employees.id),
+    counted: boolean().notNull().default(true),
+    arrivedAfterEdit: boolean().notNull().default(false),
+    receivedAt: instant().notNull(),
+  },
+  (table) => [
+    index('punches_by_job').on(table.jobId),
+    check('punches_position', isPosition(table.lat, table.lng)),
+    check(
+      'punches_edit_has_reason',
+      sql`(${table.source} = 'dispatcher_edit') = (${table.editReason} is not null)`,
+    ),
+  ],
+);
+
+export const payPeriods = pgTable('pay_periods', {
+  id: uuid().primaryKey(),
+  endDate: date().notNull(),
+  closedAt: instant().notNull(),
+  closedBy: uuid()
+    .notNull()
+    .references(() => employees.id),
+});
+
+/** Names are copied in, so that a closed period's file stays the same when they are corrected. */
+export const payLines = pgTable(
+  'pay_lines',
+  {
+    periodId: uuid()
+      .notNull()
+      .references(() => payPeriods.id),
+    jobId: uuid()
+      .notNull()
+      .references(() => timesheets.jobId),
+    employeeId: text().notNull(),
+    firstName: text(),
+    lastName: text().notNull(),
+    schoolName: text().notNull(),
+    date: date().notNull(),
+    minutes: integer().notNull(),
+    adjustment: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.periodId, table.jobId] })],
+);

@@ -1,0 +1,62 @@
+import { channels, noticeKinds } from '@earlybell/domain/contract/shapes';
+import { sql } from 'drizzle-orm';
+import {
+  date,
+  doublePrecision,
+  index,
+  pgEnum,
+  pgTable,
+  smallint,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { employees } from './employees';
+import { jobs } from './jobs';
+
+export const channel = pgEnum('channel', channels);
+export const messageKind = pgEnum('message_kind', ['job_alert', ...noticeKinds]);
+export const messageStatus = pgEnum('message_status', ['pending', 'claimed', 'sent', 'failed']);
+
+/** The outbox. Its settled job alerts are the alert log. */
+export const messages = pgTable(
+  'messages',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    kind: messageKind().notNull(),
+    /** For a job alert, the posting's id. For a notice, the first day that it is about. */
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    /** Every day of the posting that a notice is about. */
+    dates: date().array(),
+    personId: uuid()
+      .notNull()
+      .references(() => employees.id),
+    channel: channel().notNull(),
+    status: messageStatus().notNull().default('pending'),
+    /** When it took its present status. */
+    at: instant().notNull(),
+    notBefore: instant().notNull(),
+    attempts: smallint().notNull().default(0),
+
+    // The sending order: lowest first on each in turn.
+    priority: smallint().notNull(),
+    jobStartsAt: instant().notNull(),
+    distanceMiles: doublePrecision(),
+  },
+  (table) => [
+    uniqueIndex('messages_one_alert')
+      .on(table.jobId, table.personId, table.channel)
+      .where(sql`${table.kind} = 'job_alert'`),
+    index('messages_notices')
+      .on(table.jobId)
+      .where(sql`${table.kind} <> 'job_alert'`),
+    index('messages_sending_order')
+      .on(table.channel, table.priority, table.jobStartsAt, table.distanceMiles)
+      .where(sql`${table.status} = 'pending'`),
+    index('messages_claimed')
+      .on(table.at)
+      .where(sql`${table.status} = 'claimed'`),
+  ],
+);

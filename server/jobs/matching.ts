@@ -1,0 +1,83 @@
+// Who matches a job. The Jobs list, alerts, live updates, the reach count and the explanation of
+// missing jobs all join `jobs`, `schools` and `preferences`, and filter by the conditions here.
+import { EARTH_RADIUS_MILES } from '@earlybell/domain/distance';
+import type { Instant } from '@earlybell/domain/instant';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { allOf } from '../db/conditions';
+import {
+  employees,
+  freedDates,
+  hiddenSchools,
+  jobs,
+  preferences,
+  schools,
+  unavailableDates,
+} from '../db/schema';
+
+type Now = Instant | Placeholder;
+
+/** `milesBetween` the home base and the school. Null without a home base. */
+export const milesFromHome = sql<number>`(${sql.raw(String(2 * EARTH_RADIUS_MILES))} * asin(sqrt(float8smaller(1,
+  sin(radians(${schools.lat} - ${preferences.homeLat}) / 2) ^ 2 +
+  cos(radians(${preferences.homeLat})) * cos(radians(${schools.lat})) *
+  sin(radians(${schools.lng} - ${preferences.homeLng}) / 2) ^ 2))))`;
+
+/** Joins `employees` to `preferences`, keeping those who can be offered work. */
+export const activeSubstitute = sql`(${employees.id} = ${preferences.personId}
+  and ${employees.role} = 'substitute' and ${employees.rosterStatus} = 'active')`;
+
+export const unavailableOn = (date: SQLWrapper): SQL => sql`(
+  exists (select from ${unavailableDates}
+    where ${unavailableDates.personId} = ${preferences.personId} and ${unavailableDates.date} = ${date})
+  or (extract(isodow from ${date})::smallint = any(${preferences.weekdaysOff})
+    and not exists (select from ${freedDates}
+      where ${freedDates.personId} = ${preferences.personId} and ${freedDates.date} = ${date})))`;
+
+/** A day of the same posting as the row of `jobs`, within `fromOpenDays`. */
+export const day = alias(jobs, 'day');
+
+// The status is written out, because a partial index cannot match a parameter.
+export const isOpen = (job: typeof jobs | typeof day, now: Now): SQL =>
+  sql`(${job.status} = 'open' and ${job.endsAt} > ${now})`;
+
+export const fromOpenDays = (now: Now): SQL =>
+  sql`from ${jobs} ${day} where ${day.postingId} = ${jobs.postingId} and ${isOpen(day, now)}`;
+
+/** The first open day stands for its whole posting. */
+export const leadsItsPosting = (now: Now): SQL => sql`(${isOpen(jobs, now)}
+  and not (${jobs.multiDay} and exists (select ${fromOpenDays(now)} and ${day.date} < ${jobs.date})))`;
+
+/** What the filters need to know of a posting, whether it is saved or still being typed. */
+export interface PostingFacts {
+  subject: SQLWrapper;
+  someDate: (holds: (date: SQLWrapper) => SQL) => SQL;
+}
+
+export const savedPosting = (now: Now): PostingFacts => ({
+  subject: jobs.subject,
+  someDate: (holds) => sql`(${holds(jobs.date)}
+    or (${jobs.multiDay} and exists (select ${fromOpenDays(now)} and ${holds(day.date)})))`,
+});
+
+export const draftPosting = (subject: string, dates: string[]): PostingFacts => ({
+  subject: sql`${subject}`,
+  someDate: (holds) =>
+    sql`exists (select from unnest(${sql.param(dates)}::date[]) draft_date where ${holds(sql`draft_date`)})`,
+});
+
+export type Filter = 'distance' | 'subject' | 'school' | 'availability';
+
+export const filters = (posting: PostingFacts): Record<Filter, SQL> => ({
+  distance: sql`${milesFromHome} <= ${preferences.maxDistanceMiles}`,
+  subject: sql`(cardinality(${preferences.subjects}) = 0 or ${posting.subject} = any(${preferences.subjects}))`,
+  school: sql`not exists (select from ${hiddenSchools}
+    where ${hiddenSchools.personId} = ${preferences.personId} and ${hiddenSchools.schoolId} = ${schools.id})`,
+  availability: sql`not ${posting.someDate(unavailableOn)}`,
+});
+
+export const passesFilters = (posting: PostingFacts): SQL => allOf(Object.values(filters(posting)));
+
+/** The row of `jobs` is on offer to the owner of the row of `preferences`. */
+export const matches = (now: Now): SQL =>
+  allOf([leadsItsPosting(now), passesFilters(savedPosting(now))]);

@@ -1,0 +1,35 @@
+// A change is announced inside its transaction, so every process hears of it only if it commits.
+import { sql } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+
+export const CHANGES_CHANNEL = 'earlybell_changes';
+
+// A notification holds 8,000 bytes.
+const IDS_PER_NOTIFICATION = 150;
+
+interface JobsChange {
+  /** `hours` concerns only the job's substitute and dispatch; `jobs` may alter anyone's list. */
+  kind: 'jobs' | 'hours';
+  jobIds: string[];
+  /** Someone who held these jobs until this change, and is no longer named on them. */
+  formerHolderId?: string;
+}
+
+export type Change = JobsChange | { kind: 'sessions_ended'; personId: string };
+
+async function notify(db: Queryable, change: Change): Promise<void> {
+  await db.execute(sql`select pg_notify(${CHANGES_CHANNEL}, ${JSON.stringify(change)})`);
+}
+
+export async function announce(db: Queryable, change: JobsChange): Promise<void> {
+  for (let start = 0; start < change.jobIds.length; start += IDS_PER_NOTIFICATION) {
+    await notify(db, {
+      ...change,
+      jobIds: change.jobIds.slice(start, start + IDS_PER_NOTIFICATION),
+    });
+  }
+}
+
+/** Says that one or more of a person's sessions are gone. */
+export const announceSessionsEnded = (db: Queryable, personId: string): Promise<void> =>
+  notify(db, { kind: 'sessions_ended', personId });

@@ -1,0 +1,37 @@
+// The server's ways out. Each `send` resolves once the far end has taken the message.
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html?: string;
+  headers?: Record<string, string>;
+}
+
+export interface MailSender {
+  send(mail: Mail): Promise<void>;
+  close(): void;
+}
+
+export interface TextMessage {
+  /** E.164. */
+  to: string;
+  text: string;
+}
+
+export interface SmsSender {
+  send(message: TextMessage): Promise<void>;
+}
+
+export interface Push {
+  /** The token that the phone registered. */
+  token: string;
+  title: string;
+  body: string;
+  /** The screen that a tap opens, such as `/jobs/<id>`. */
+  path: string;
+}
+
+export interface PushSender {
+  send(push: Push): Promise<void>;
+}

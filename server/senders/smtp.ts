@@ -1,0 +1,23 @@
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../settings';
+import type { MailSender } from './senders';
+
+const TIMEOUT_MS = 10_000;
+
+export function smtpSender(settings: Settings, maxConnections: number): MailSender {
+  const transport = createTransport(
+    {
+      url: settings.SMTP_URL,
+      pool: true,
+      maxConnections,
+      connectionTimeout: TIMEOUT_MS,
+      greetingTimeout: TIMEOUT_MS,
+      socketTimeout: TIMEOUT_MS,
+    },
+    { from: settings.MAIL_FROM, replyTo: settings.DISPATCH_EMAIL },
+  );
+  return {
+    send: async (mail) => void (await transport.sendMail(mail)),
+    close: () => transport.close(),
+  };
+}
