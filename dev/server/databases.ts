@@ -1,0 +1,42 @@
+// Development, tests and benchmarks make databases beside the one in DATABASE_URL, never using it.
+import { config } from 'dotenv';
+import pg from 'pg';
+
+config({ quiet: true });
+
+const BASE_URL = process.env.DATABASE_URL || 'postgres://postgres@127.0.0.1:5432/earlybell';
+
+const nameOf = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
+
+function withName(name: string): string {
+  const url = new URL(BASE_URL);
+  url.pathname = name;
+  return url.href;
+}
+
+export const databaseUrl = (suffix: string): string => withName(`${nameOf(BASE_URL)}_${suffix}`);
+
+async function administer(statement: string, values: string[] = []): Promise<pg.QueryResult> {
+  const client = new pg.Client(withName('postgres'));
+  try {
+    await client.connect();
+    return await client.query(statement, values);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function ensureDatabase(url: string, templateUrl?: string): Promise<void> {
+  const { rowCount } = await administer('select from pg_database where datname = $1', [
+    nameOf(url),
+  ]);
+  if (rowCount) return;
+  const template = pg.escapeIdentifier(templateUrl ? nameOf(templateUrl) : 'template0');
+  await administer(
+    `create database ${pg.escapeIdentifier(nameOf(url))} template ${template} encoding 'UTF8'`,
+  );
+}
+
+export async function dropDatabase(url: string): Promise<void> {
+  await administer(`drop database if exists ${pg.escapeIdentifier(nameOf(url))} with (force)`);
+}
