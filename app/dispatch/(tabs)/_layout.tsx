@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FloatingTabBar, type TabItem } from '@/components/ui/floating-tab-bar';
+
+const tabs: TabItem[] = [
+  { name: 'index', label: 'Home', icon: 'home' },
+  { name: 'post-job', label: 'Post Job', icon: 'add-circle' },
+  { name: 'roster', label: 'Roster', icon: 'people' },
+  { name: 'timesheets', label: 'Timesheets', icon: 'time' },
+  { name: 'more', label: 'More', icon: 'menu' },
+];
+
+export default function DispatchTabs(): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <FloatingTabBar {...bar} tabs={tabs} />}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+// A browser has no secure store.
+const KEY = 'earlybell.token';
+
+export const tokenVault = {
+  read: async (): Promise<string | null> => localStorage.getItem(KEY),
+  write: async (token: string): Promise<void> => localStorage.setItem(KEY, token),
+  erase: async (): Promise<void> => localStorage.removeItem(KEY),
+};
