@@ -1,3 +1,4 @@
+import { DEFAULT_APP_ID } from '@earlybell/domain/app-links';
 import { email } from '@earlybell/domain/contract/fields';
 import { toE164 } from '@earlybell/domain/phone';
 import { z } from 'zod';
@@ -30,6 +31,11 @@ const commaList = z
   .transform((list) => list.split(',').map((name) => name.trim()))
   .pipe(z.array(z.string().min(1, 'must be names with commas between them')));
 
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be SHA-256 fingerprints like 14:6D:E9:…');
+
 const portError = 'must be a port number';
 const phoneError = 'must be a phone number with its area code';
 const senderError = 'must be a sender like Earlybell <jobs@example.org>';
@@ -59,6 +65,12 @@ const settingsSchema = z.object({
   SUBJECTS: commaList.default(DEFAULT_SUBJECTS),
   GRADES: commaList.default(DEFAULT_GRADES),
   TRUSTED_PROXIES: commaList.default(['loopback']),
+  APP_ID: z.string().default(DEFAULT_APP_ID),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be ten capitals and digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: commaList.pipe(z.array(fingerprint)).optional(),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],
