@@ -25,6 +25,9 @@ const RENEW_AFTER_MINUTES = 10;
 
 const hashToken = (token: string): string => hash('sha256', token);
 
+/** A session last used at or before this has ended. */
+export const idleCutoff = (now: Instant): Instant => addMinutes(now, -IDLE_LIFE_MINUTES);
+
 export async function startSession(db: Queryable, personId: string, now: Instant): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await db.insert(sessions).values({ tokenHash: hashToken(token), personId, lastUsedAt: now });
@@ -49,14 +52,19 @@ const liveSession = prepared((db) =>
 export async function findCaller({ db, clock }: Context, token: string): Promise<Caller | null> {
   const now = clock.now();
   const sessionHash = hashToken(token);
-  const usedSince = addMinutes(now, -IDLE_LIFE_MINUTES);
-  const [session] = await liveSession(db).execute({ sessionHash, usedSince });
+  const [session] = await liveSession(db).execute({ sessionHash, usedSince: idleCutoff(now) });
   if (!session) return null;
   if (minutesBetween(session.lastUsedAt, now) > RENEW_AFTER_MINUTES) {
     await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.tokenHash, sessionHash));
   }
   return { id: session.id, role: session.role, sessionHash };
 }
+
+export const signOut = ({ db }: Context, caller: Caller): Promise<void> =>
+  db.transaction(async (tx) => {
+    await tx.delete(sessions).where(eq(sessions.tokenHash, caller.sessionHash));
+    await announceSessionsEnded(tx, caller.id);
+  });
 
 /** Ends all of a person's sessions, with their push tokens and live connections. */
 export async function endSessions(db: Queryable, personId: string): Promise<void> {
