@@ -1,4 +1,4 @@
-import { index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { employees } from './employees';
 
@@ -51,3 +51,10 @@ export const registrations = pgTable(
 export const passwordResets = pgTable('password_resets', emailedCode, (table) => [
   index('password_resets_by_person').on(table.personId),
 ]);
+
+/** rate-limiter-flexible sets these columns and their order. `expire` is in epoch milliseconds. */
+export const guessCounts = pgTable('guess_counts', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

@@ -49,6 +49,7 @@ export const messages = pgTable(
     uniqueIndex('messages_one_alert')
       .on(table.jobId, table.personId, table.channel)
       .where(sql`${table.kind} = 'job_alert'`),
+    index('messages_by_person').on(table.personId),
     index('messages_notices')
       .on(table.jobId)
       .where(sql`${table.kind} <> 'job_alert'`),
