@@ -17,10 +17,13 @@ test.each([
   ['ios', 'https://maps.apple.com/?daddr=', '41.7448,-87.5502'],
   ['android', 'https://www.google.com/maps/dir/?api=1&destination=', '41.7448%2C-87.5502'],
   ['web', 'https://www.google.com/maps/dir/?api=1&destination=', '41.7448%2C-87.5502'],
-])('directions on %s lead to the school, and never to its ZIP’s centre', (platform, maps, point) => {
-  expect(directionsLink(school, platform)).toBe(maps + point);
-  expect(directionsLink(placedByZip, platform)).toBe(maps + ADDRESS);
-});
+])(
+  'directions on %s lead to the school, and never to its ZIP’s centre',
+  (platform, maps, point) => {
+    expect(directionsLink(school, platform)).toBe(maps + point);
+    expect(directionsLink(placedByZip, platform)).toBe(maps + ADDRESS);
+  },
+);
 
 test('an Uber ride has the school’s position, name and address filled in', () => {
   const { app, web } = rideLinks('Uber', school);

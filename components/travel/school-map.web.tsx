@@ -1,0 +1,2 @@
+/** react-native-maps has no browser version, so there the address stands alone. */
+export const SchoolMap = (): null => null;
