@@ -14,8 +14,5 @@ await build({
   logLevel: 'info',
 });
 
-// The web app calls the server that serves it, so a phone build's address must stay out: also the
-// one in `.env`, and any that Metro's cache kept from an earlier run.
-await runExpo(['export', '--platform', 'web', '--output-dir', 'dist/web', '--clear'], {
-  env: { EXPO_PUBLIC_SERVER_URL: '' },
-});
+// Without `--clear`, Metro's cache keeps the settings of an earlier build.
+await runExpo(['export', '--platform', 'web', '--output-dir', 'dist/web', '--clear']);

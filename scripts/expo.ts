@@ -4,8 +4,10 @@ import { createRequire } from 'node:module';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
+type ExpoOptions = Omit<SpawnOptions, 'env'> & { env?: Record<string, string> };
+
 /** Runs Expo's CLI so that it needs no internet, Expo account or display. */
-export const spawnExpo = (args: string[], options: SpawnOptions = {}): ChildProcess =>
+export const spawnExpo = (args: string[], options: ExpoOptions = {}): ChildProcess =>
   spawn(process.execPath, [EXPO_CLI, ...args], {
     stdio: 'inherit',
     ...options,
@@ -18,7 +20,7 @@ export const spawnExpo = (args: string[], options: SpawnOptions = {}): ChildProc
     },
   });
 
-export async function runExpo(args: string[], options?: SpawnOptions): Promise<void> {
-  const [code] = await once(spawnExpo(args, options), 'exit');
+export async function runExpo(args: string[]): Promise<void> {
+  const [code] = await once(spawnExpo(args), 'exit');
   if (code !== 0) throw new Error(`expo ${args.join(' ')} failed.`);
 }
