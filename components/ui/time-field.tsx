@@ -1,0 +1,28 @@
+import { formatTime } from '@earlybell/domain/format';
+import { parseTypedTime } from '@earlybell/domain/typed-time';
+import type { ComponentProps, ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { FormField } from './form-field';
+
+/** A form's field for a `typedTime`. On leaving it, "3" becomes "3:00 PM" to show how it was read. */
+export function TimeField<Values extends FieldValues, Parsed>(
+  props: Omit<ComponentProps<typeof FormField<Values, Parsed>>, 'onBlur'>,
+): ReactElement {
+  const { field } = useController({ control: props.control, name: props.name });
+  return (
+    <FormField
+      icon="time-outline"
+      keyboardType="numbers-and-punctuation"
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      selectTextOnFocus
+      {...props}
+      onBlur={() => {
+        const time = parseTypedTime(field.value ?? '');
+        if (time) field.onChange(formatTime(time));
+      }}
+    />
+  );
+}
