@@ -8,7 +8,8 @@ import { notFound, Refusal } from '@earlybell/domain/refusal';
 import express, { Router, type Request, type Response } from 'express';
 import { findCaller, type Caller } from '../accounts/sessions';
 import type { Context } from '../context';
-import type { Endpoint } from './endpoint';
+import type { CsvDownload, Endpoint } from './endpoint';
+import { sendCsv } from './send-csv';
 
 const verbs = { GET: 'get', POST: 'post', PUT: 'put', PATCH: 'patch', DELETE: 'delete' } as const;
 
@@ -40,10 +41,9 @@ async function readInput(route: Route, request: Request, response: Response): Pr
   };
 }
 
-function send(route: Route, answer: unknown, response: Response): void {
+async function send(route: Route, answer: unknown, response: Response): Promise<void> {
   if (route.answer === csvFile) {
-    const { fileName, text } = csvFile.parse(answer);
-    response.attachment(fileName).send(text);
+    await sendCsv(answer as CsvDownload, response);
   } else if (route.answer) {
     response.json(answer);
   } else {
@@ -58,7 +58,11 @@ export function apiRouter(context: Context, endpoints: readonly Endpoint[]): Rou
       response.set('Cache-Control', 'no-store');
       const caller = await admit(context, route.access, request);
       const input = await readInput(route, request, response);
-      send(route, await answer({ ...input, context, caller, address: request.ip ?? '' }), response);
+      await send(
+        route,
+        await answer({ ...input, context, caller, address: request.ip ?? '' }),
+        response,
+      );
     });
   }
   return router.use(() => {
