@@ -84,14 +84,20 @@ CREATE TABLE "pay_lines" (
 	"date" date NOT NULL,
 	"minutes" integer NOT NULL,
 	"adjustment" boolean NOT NULL,
-	CONSTRAINT "pay_lines_period_id_job_id_pk" PRIMARY KEY("period_id","job_id")
+	CONSTRAINT "pay_lines_period_id_date_job_id_pk" PRIMARY KEY("period_id","date","job_id")
 );
 --> statement-breakpoint
 CREATE TABLE "pay_periods" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"number" integer NOT NULL,
 	"end_date" date NOT NULL,
 	"closed_at" timestamp(3) with time zone NOT NULL,
-	"closed_by" uuid NOT NULL
+	"closed_by" uuid NOT NULL,
+	"timesheets" integer NOT NULL,
+	"adjustments" integer NOT NULL,
+	"people" integer NOT NULL,
+	"minutes" bigint NOT NULL,
+	CONSTRAINT "pay_periods_number_unique" UNIQUE("number")
 );
 --> statement-breakpoint
 CREATE TABLE "punches" (
@@ -125,7 +131,10 @@ CREATE TABLE "timesheets" (
 	"minutes_worked" integer DEFAULT 0 NOT NULL,
 	"first_in_at" timestamp(3) with time zone,
 	"punched_in" boolean DEFAULT false NOT NULL,
+	"worked" "tstzmultirange" DEFAULT '{}' NOT NULL,
 	"flagged_from" timestamp(3) with time zone,
+	"listed_from" timestamp(3) with time zone,
+	"ready_from" timestamp(3) with time zone,
 	CONSTRAINT "timesheets_minutes" CHECK ("timesheets"."minutes_worked" >= 0),
 	CONSTRAINT "timesheets_approval_has_approver" CHECK (("timesheets"."status" = 'approved') = ("timesheets"."approved_by" is not null))
 );
@@ -274,7 +283,7 @@ CREATE INDEX "employees_by_name" ON "employees" USING btree (lower("last_name"),
 CREATE INDEX "employees_search" ON "employees" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "punches_by_job" ON "punches" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "timesheets_by_date" ON "timesheets" USING btree ("date","job_id");--> statement-breakpoint
-CREATE INDEX "timesheets_pending" ON "timesheets" USING btree ("date","job_id") WHERE "timesheets"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "timesheets_pending" ON "timesheets" USING btree ("date","job_id") WHERE "timesheets"."status" = 'pending' and "timesheets"."listed_from" is not null;--> statement-breakpoint
 CREATE INDEX "timesheets_unpaid" ON "timesheets" USING btree ("date") WHERE "timesheets"."status" = 'approved' and "timesheets"."minutes_worked" <> "timesheets"."minutes_paid";--> statement-breakpoint
 CREATE INDEX "job_history_by_job" ON "job_history" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "jobs_open_by_school" ON "jobs" USING btree ("school_id","ends_at") WHERE "jobs"."status" = 'open';--> statement-breakpoint

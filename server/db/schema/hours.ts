@@ -4,6 +4,7 @@ import {
   bigint,
   boolean,
   check,
+  customType,
   date,
   doublePrecision,
   index,
@@ -21,6 +22,8 @@ import { jobs } from './jobs';
 export const punchType = pgEnum('punch_type', punchTypes);
 export const punchSource = pgEnum('punch_source', punchSources);
 export const timesheetStatus = pgEnum('timesheet_status', timesheetStatuses);
+
+const timeRanges = customType<{ data: string }>({ dataType: () => 'tstzmultirange' });
 
 /** Exists from the accept. */
 export const timesheets = pgTable(
@@ -43,13 +46,19 @@ export const timesheets = pgTable(
     minutesWorked: integer().notNull().default(0),
     firstInAt: instant(),
     punchedIn: boolean().notNull().default(false),
+    /** The closed pairs. */
+    worked: timeRanges().notNull().default('{}'),
     flaggedFrom: instant(),
+    /** From when dispatch's lists show it. Null for a cancelled job that nobody worked. */
+    listedFrom: instant(),
+    /** From when it may be approved in bulk. */
+    readyFrom: instant(),
   },
   (table) => [
     index('timesheets_by_date').on(table.date, table.jobId),
     index('timesheets_pending')
       .on(table.date, table.jobId)
-      .where(sql`${table.status} = 'pending'`),
+      .where(sql`${table.status} = 'pending' and ${table.listedFrom} is not null`),
     index('timesheets_unpaid')
       .on(table.date)
       .where(sql`${table.status} = 'approved' and ${table.minutesWorked} <> ${table.minutesPaid}`),
@@ -96,11 +105,17 @@ export const punches = pgTable(
 
 export const payPeriods = pgTable('pay_periods', {
   id: uuid().primaryKey(),
+  number: integer().notNull().unique(),
   endDate: date().notNull(),
   closedAt: instant().notNull(),
   closedBy: uuid()
     .notNull()
     .references(() => employees.id),
+  // The totals of its lines, which never change.
+  timesheets: integer().notNull(),
+  adjustments: integer().notNull(),
+  people: integer().notNull(),
+  minutes: bigint({ mode: 'number' }).notNull(),
 });
 
 /** Names are copied in, so that a closed period's file stays the same when they are corrected. */
@@ -121,5 +136,5 @@ export const payLines = pgTable(
     minutes: integer().notNull(),
     adjustment: boolean().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.periodId, table.jobId] })],
+  (table) => [primaryKey({ columns: [table.periodId, table.date, table.jobId] })],
 );
