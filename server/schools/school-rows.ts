@@ -10,3 +10,6 @@ export const schoolColumns = {
   timeZone: schools.timeZone,
   approximate: schools.approximate,
 };
+
+/** Selects a `DispatchSchool`. */
+export const dispatchSchoolColumns = { ...schoolColumns, retired: schools.retired };
