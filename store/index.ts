@@ -1,7 +1,10 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
+import { punchQueueSlice } from './slices/punch-queue';
 import { sessionSlice } from './slices/session';
 
-export const store = configureStore({ reducer: combineSlices(sessionSlice) });
+export const store = configureStore({ reducer: combineSlices(sessionSlice, punchQueueSlice) });
 
-export const useStoreState = useSelector.withTypes<ReturnType<typeof store.getState>>();
+export type StoreState = ReturnType<typeof store.getState>;
+
+export const useStoreState = useSelector.withTypes<StoreState>();

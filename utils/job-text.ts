@@ -7,7 +7,10 @@ import moment from 'moment-timezone';
 export const deviceZone = (): string => moment.tz.guess();
 
 /** Adds the school's zone to a time when the phone is in another. */
-export function withZone(text: string, job: Pick<Job, 'startsAt' | 'school'>): string {
+export function withZone(
+  text: string,
+  job: { startsAt: Instant; school: { timeZone: string } },
+): string {
   const zone = foreignZoneName(job.startsAt, job.school.timeZone, deviceZone());
   return zone ? `${text} ${zone}` : text;
 }
