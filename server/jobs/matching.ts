@@ -1,5 +1,6 @@
 // Who matches a job. The Jobs list, alerts, live updates, the reach count and the explanation of
 // missing jobs all join `jobs`, `schools` and `preferences`, and filter by the conditions here.
+import type { Filter } from '@earlybell/domain/contract/offers';
 import { EARTH_RADIUS_MILES } from '@earlybell/domain/distance';
 import type { Instant } from '@earlybell/domain/instant';
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
@@ -27,10 +28,13 @@ export const milesFromHome = sql<number>`(${sql.raw(String(2 * EARTH_RADIUS_MILE
 export const activeSubstitute = sql`(${employees.id} = ${preferences.personId}
   and ${employees.role} = 'substitute' and ${employees.rosterStatus} = 'active')`;
 
+export const onWeekdayOff = (date: SQLWrapper): SQL =>
+  sql`extract(isodow from ${date})::smallint = any(${preferences.weekdaysOff})`;
+
 export const unavailableOn = (date: SQLWrapper): SQL => sql`(
   exists (select from ${unavailableDates}
     where ${unavailableDates.personId} = ${preferences.personId} and ${unavailableDates.date} = ${date})
-  or (extract(isodow from ${date})::smallint = any(${preferences.weekdaysOff})
+  or (${onWeekdayOff(date)}
     and not exists (select from ${freedDates}
       where ${freedDates.personId} = ${preferences.personId} and ${freedDates.date} = ${date})))`;
 
@@ -65,8 +69,6 @@ export const draftPosting = (subject: string, dates: string[]): PostingFacts => 
   someDate: (holds) =>
     sql`exists (select from unnest(${sql.param(dates)}::date[]) draft_date where ${holds(sql`draft_date`)})`,
 });
-
-export type Filter = 'distance' | 'subject' | 'school' | 'availability';
 
 export const filters = (posting: PostingFacts): Record<Filter, SQL> => ({
   distance: sql`${milesFromHome} <= ${preferences.maxDistanceMiles}`,
