@@ -1,0 +1,66 @@
+import { id, optionalLongText } from '@earlybell/domain/contract/fields';
+import type { RosterCounts, RosterEntry, RosterQuery } from '@earlybell/domain/contract/roster';
+import type { Employee, Page } from '@earlybell/domain/contract/shapes';
+import { notFound } from '@earlybell/domain/refusal';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import { keyset } from '../db/keyset';
+import { employees, preferences } from '../db/schema';
+import { matchesSearch } from '../db/search';
+import { employeeColumns } from './employee-rows';
+
+const sortName = sql<string>`lower(${employees.lastName})`;
+
+const byLastName = keyset<{ sortName: string; id: string }>([
+  { by: sortName, of: (row) => row.sortName, schema: optionalLongText },
+  { by: employees.id, of: (row) => row.id, schema: id },
+]);
+
+export async function listRoster(
+  db: Queryable,
+  { search, role, rosterStatus, registered, cursor, limit }: RosterQuery,
+): Promise<Page<Employee>> {
+  const rows = await db
+    .select({ ...employeeColumns, sortName })
+    .from(employees)
+    .where(
+      and(
+        matchesSearch(employees.searchText, search),
+        role && eq(employees.role, role),
+        rosterStatus && eq(employees.rosterStatus, rosterStatus),
+        registered === undefined ? undefined : eq(employees.registered, registered),
+        byLastName.after(cursor),
+      ),
+    )
+    .orderBy(...byLastName.orderBy)
+    .limit(limit + 1);
+  const { items, nextCursor } = byLastName.page(rows, limit);
+  return { items: items.map(({ sortName, ...employee }) => employee), nextCursor };
+}
+
+export async function countRoster(db: Queryable): Promise<RosterCounts> {
+  const countOf = (who: SQL): SQL<number> => sql`count(*) filter (where ${who})`.mapWith(Number);
+  const active = eq(employees.rosterStatus, 'active');
+  const [counts] = await db
+    .select({
+      active: countOf(active),
+      registered: countOf(sql`${active} and ${employees.registered}`),
+      inactive: countOf(sql`not ${active}`),
+    })
+    .from(employees);
+  return counts ?? { active: 0, registered: 0, inactive: 0 };
+}
+
+export async function getRosterEntry(db: Queryable, personId: string): Promise<RosterEntry> {
+  const [entry] = await db
+    .select({
+      ...employeeColumns,
+      rosterEmail: employees.rosterEmail,
+      textsOn: preferences.alertSms,
+    })
+    .from(employees)
+    .leftJoin(preferences, eq(preferences.personId, employees.id))
+    .where(eq(employees.id, personId));
+  if (!entry) throw notFound('employee');
+  return { ...entry, textsOn: entry.textsOn ?? false };
+}
