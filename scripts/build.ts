@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import { runExpo } from './expo';
 
 await build({
-  entryPoints: ['server/main.ts'],
+  entryPoints: ['server/main.ts', 'server/add-dispatcher.ts'],
   outdir: 'dist/server',
   outExtension: { '.js': '.mjs' },
   bundle: true,
