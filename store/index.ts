@@ -3,7 +3,9 @@ import { useSelector } from 'react-redux';
 import { punchQueueSlice } from './slices/punch-queue';
 import { sessionSlice } from './slices/session';
 
-export const store = configureStore({ reducer: combineSlices(sessionSlice, punchQueueSlice) });
+export const rootReducer = combineSlices(sessionSlice, punchQueueSlice);
+
+export const store = configureStore({ reducer: rootReducer });
 
 export type StoreState = ReturnType<typeof store.getState>;
 

@@ -1,8 +1,8 @@
 /** Calls the API by its documented paths, as an outside program would. */
-export function apiClient(serverUrl: string, token?: string) {
+export function apiClient(serverUrl: string, token?: string, send = fetch) {
   const caller = (method: string) => async (path: string, body?: unknown) => {
     const isFile = body instanceof Uint8Array;
-    const response = await fetch(`${serverUrl}/api${path}`, {
+    const response = await send(`${serverUrl}/api${path}`, {
       method,
       headers: {
         'Content-Type': isFile ? 'application/octet-stream' : 'application/json',
