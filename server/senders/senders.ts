@@ -1,4 +1,5 @@
 // The server's ways out. Each `send` resolves once the far end has taken the message.
+import type { PushContent } from '@earlybell/domain/contract/alerts';
 
 export interface Mail {
   to: string;
@@ -23,13 +24,9 @@ export interface SmsSender {
   send(message: TextMessage): Promise<void>;
 }
 
-export interface Push {
+export interface Push extends PushContent {
   /** The token that the phone registered. */
   token: string;
-  title: string;
-  body: string;
-  /** The screen that a tap opens, such as `/jobs/<id>`. */
-  path: string;
 }
 
 export interface PushSender {

@@ -1,0 +1,43 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
+import { z } from 'zod';
+import { dropPushToken, savePushToken } from '@/hooks/api/alerts';
+import { useForeground } from '@/hooks/device/use-foreground';
+import { useOnline } from '@/hooks/device/use-online';
+import { useStoreState } from '@/store';
+import { storedValue } from '@/utils/stored-value';
+import type { Notifier, Permission } from './notifier';
+import type { PushGateway } from './push-gateway';
+
+const storedToken = storedValue('push-token', z.string());
+
+async function register(gateway: PushGateway, notifier: Notifier): Promise<void> {
+  // Where the system issues no token, a random one names this installation to the gateway.
+  const token = (await notifier.deviceToken()) ?? (await storedToken.read()) ?? randomUUID();
+  await storedToken.write(token);
+  await gateway.register(token);
+  await savePushToken(token);
+}
+
+/** Keeps this phone's pushes coming to whoever is signed in, for as long as they are allowed. */
+export function usePushRegistration(
+  gateway: PushGateway,
+  notifier: Notifier,
+  permission: Permission | undefined,
+): void {
+  const session = useStoreState((state) => state.session.current?.token);
+  const online = useOnline();
+  const foreground = useForeground();
+
+  useEffect(() => {
+    if (!session || !permission || !online || !foreground) return;
+    const told = permission === 'granted' ? register(gateway, notifier) : dropPushToken();
+    // It runs again at the next reconnect or return to the app.
+    told.catch(() => undefined);
+  }, [gateway, notifier, permission, session, online, foreground]);
+
+  useEffect(() => {
+    if (!session || permission !== 'granted') return undefined;
+    return gateway.onReceive((push) => void notifier.show(push));
+  }, [gateway, notifier, permission, session]);
+}
