@@ -1,6 +1,6 @@
 import type { Punch } from '@earlybell/domain/contract/shapes';
-import { isAnyOf } from '../db/conditions';
-import type { Queryable } from '../db/database';
+import { sql } from 'drizzle-orm';
+import { prepared, type Queryable } from '../db/database';
 import { punches } from '../db/schema';
 
 const punchColumns = {
@@ -16,16 +16,21 @@ const punchColumns = {
   arrivedAfterEdit: punches.arrivedAfterEdit,
 };
 
+const punchesOfJobs = prepared((db) =>
+  db
+    .select({ jobId: punches.jobId, punch: punchColumns })
+    .from(punches)
+    .where(sql`${punches.jobId} = any(${sql.placeholder('jobIds')})`)
+    .orderBy(punches.at, punches.sequence)
+    .prepare('punches_of_jobs'),
+);
+
 /** Each job's punches, in the order they were made. */
 export async function loadPunches(
   db: Queryable,
   jobIds: string[],
 ): Promise<(jobId: string) => Punch[]> {
-  const rows = await db
-    .select({ jobId: punches.jobId, punch: punchColumns })
-    .from(punches)
-    .where(isAnyOf(punches.jobId, jobIds))
-    .orderBy(punches.at, punches.sequence);
+  const rows = await punchesOfJobs(db).execute({ jobIds });
   const byJob = new Map(jobIds.map((jobId): [string, Punch[]] => [jobId, []]));
   for (const { jobId, punch } of rows) byJob.get(jobId)?.push(punch);
   return (jobId) => byJob.get(jobId) ?? [];
