@@ -1,7 +1,7 @@
 import type { Job } from '@earlybell/domain/contract/shapes';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { jobs, schools } from '../db/schema';
+import { employees, jobs, schools } from '../db/schema';
 import { employeeColumns } from '../roster/employee-rows';
 import { schoolColumns } from '../schools/school-rows';
 
@@ -28,6 +28,9 @@ export const dispatchJobColumns = {
   acceptedBy: employeeColumns,
   acceptedAt: jobs.acceptedAt,
 };
+
+// Drizzle takes a left-joined object for absent when its first column is null, as a first name can be.
+export const nameColumns = { lastName: employees.lastName, firstName: employees.firstName };
 
 export const atItsSchool = eq(schools.id, jobs.schoolId);
 

@@ -1,0 +1,77 @@
+import type { CalendarDate } from '@earlybell/domain/calendar-date';
+import type { Attention, DaySummary, SchoolDay } from '@earlybell/domain/contract/board';
+import { id, optionalShortText, type PageQuery } from '@earlybell/domain/contract/fields';
+import type { Page } from '@earlybell/domain/contract/shapes';
+import { cancellableStatuses } from '@earlybell/domain/posting-days';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { keyset } from '../db/keyset';
+import { jobs, schools, timesheets } from '../db/schema';
+import { matchesSearch } from '../db/search';
+import { atItsSchool } from '../jobs/job-rows';
+import { attentionAt, listJobs } from './board';
+
+const ATTENTION_SHOWN = 2;
+
+export async function summariseDay(context: Context, date: CalendarDate): Promise<DaySummary> {
+  const groups = await context.db
+    .select({
+      status: jobs.status,
+      attention: attentionAt(context.clock.now()).as('attention'),
+      size: count(),
+    })
+    .from(jobs)
+    .leftJoin(timesheets, eq(timesheets.jobId, jobs.id))
+    .where(eq(jobs.date, date))
+    .groupBy(jobs.status, sql`attention`);
+
+  const counts = { open: 0, filled: 0, completed: 0, cancelled: 0 };
+  for (const { status, size } of groups) counts[status] += size;
+  const covered = counts.filled + counts.completed;
+  const needed = covered + counts.open;
+
+  async function needing(attention: Attention): Promise<DaySummary['attention'][Attention]> {
+    const group = groups.find((each) => each.attention === attention);
+    if (!group) return { count: 0, first: [] };
+    const { items } = await listJobs(context, { date, attention, limit: ATTENTION_SHOWN });
+    return { count: group.size, first: items };
+  }
+
+  return {
+    counts,
+    // Rounded down, so that 100% means that no class is without a teacher.
+    fillRate: needed === 0 ? null : Math.floor((100 * covered) / needed),
+    attention: {
+      not_arrived: await needing('not_arrived'),
+      starting_soon: await needing('starting_soon'),
+    },
+  };
+}
+
+const byName = keyset<SchoolDay>([
+  { by: schools.name, of: (school) => school.name, schema: optionalShortText },
+  { by: schools.id, of: (school) => school.id, schema: id },
+]);
+
+export async function listSchoolsWithJobs(
+  { db }: Context,
+  date: CalendarDate,
+  { search, cursor, limit }: PageQuery & { search?: string },
+): Promise<Page<SchoolDay>> {
+  const rows = await db
+    .select({ id: schools.id, name: schools.name, address: schools.address, jobCount: count() })
+    .from(jobs)
+    .innerJoin(schools, atItsSchool)
+    .where(
+      and(
+        eq(jobs.date, date),
+        inArray(jobs.status, cancellableStatuses),
+        matchesSearch(schools.searchText, search),
+        byName.after(cursor),
+      ),
+    )
+    .groupBy(schools.id)
+    .orderBy(...byName.orderBy)
+    .limit(limit + 1);
+  return byName.page(rows, limit);
+}
