@@ -28,6 +28,10 @@ const periodSearch = searchQuery
   .check(endsAfterItStarts);
 export type PeriodSearch = z.output<typeof periodSearch>;
 
+/** How many are pending, and the date of the oldest. */
+const backlog = z.object({ pending: z.number(), from: z.string().nullable() });
+export type Backlog = z.output<typeof backlog>;
+
 const timesheetCounts = z.object({
   pending: z.number(),
   /** Of the pending ones. */
@@ -36,8 +40,8 @@ const timesheetCounts = z.object({
   ready: z.number(),
   approved: z.number(),
   approvedMinutes: z.number(),
-  /** The pending ones before the period, and the date of the oldest. */
-  older: z.object({ pending: z.number(), from: z.string().nullable() }),
+  /** Before the period. */
+  older: backlog,
 });
 export type TimesheetCounts = z.output<typeof timesheetCounts>;
 
@@ -66,7 +70,6 @@ const punchEdit = z.object({
 });
 export type PunchEdit = z.output<typeof punchEdit>;
 
-// The fixed paths come first, or `:jobId` would take them.
 export const timesheetRoutes = {
   list: {
     method: 'GET',
@@ -86,7 +89,7 @@ export const timesheetRoutes = {
     method: 'GET',
     path: '/dispatch/timesheets/pending-count',
     access: 'dispatcher',
-    answer: z.object({ pending: z.number() }),
+    answer: backlog,
   },
   ready: {
     method: 'GET',
