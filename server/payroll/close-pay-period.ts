@@ -17,7 +17,7 @@ import { lockApprovals } from '../timesheets/approve-timesheets';
 import { countPending } from '../timesheets/count-timesheets';
 import { ofItsJob } from '../timesheets/timesheet-filters';
 import { isUnpaid, lineColumns, unpaidLines, type Lines } from './pay-lines';
-import { findPayPeriod, listPayPeriods } from './pay-periods';
+import { findPayPeriod, lastPayPeriod } from './pay-periods';
 
 // The first part of the US to reach a date, so no dispatcher's today counts as the future.
 const EARLIEST_ZONE = 'Pacific/Guam';
@@ -35,8 +35,9 @@ const totalsOf = async (db: Queryable, lines: Lines): Promise<PayTotals> =>
   );
 
 export async function previewClose(context: Context, endDate: CalendarDate): Promise<ClosePreview> {
+  const last = await lastPayPeriod(context.db);
   const [totals, { pending }] = await Promise.all([
-    totalsOf(context.db, unpaidLines(context.db, endDate)),
+    totalsOf(context.db, unpaidLines(context.db, endDate, last)),
     countPending(context, { to: endDate }),
   ]);
   return { ...totals, pending };
@@ -69,7 +70,7 @@ export const closePayPeriod = (
     if (endDate > dateAt(closedAt, EARLIEST_ZONE)) {
       throw invalidField('endDate', 'A pay period cannot be closed before its last day.');
     }
-    const [last] = (await listPayPeriods(tx, { limit: 1 })).items;
+    const last = await lastPayPeriod(tx);
     if (last && endDate < last.endDate) {
       const closedTo = formatDate(last.endDate, 'withYear');
       throw ruleRefusal(
@@ -79,7 +80,7 @@ export const closePayPeriod = (
     }
 
     await lockUnpaidJobs(tx, endDate);
-    const lines = unpaidLines(tx, endDate);
+    const lines = unpaidLines(tx, endDate, last);
     const totals = await totalsOf(tx, lines);
     if (totals.timesheets === 0) {
       throw ruleRefusal('nothing_to_pay', 'No approved hours up to that day are left to pay.');

@@ -1,7 +1,8 @@
 // The three sources of a payroll file's lines. Each is a subquery with the same columns.
 import type { CalendarDate } from '@earlybell/domain/calendar-date';
+import type { PayPeriod } from '@earlybell/domain/contract/payroll';
 import type { Period } from '@earlybell/domain/period';
-import { and, eq, gt, lte, max, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SubqueryWithSelection } from 'drizzle-orm/pg-core';
 import { allOf } from '../db/conditions';
 import type { Queryable } from '../db/database';
@@ -63,14 +64,12 @@ export const isUnpaid = (endDate: CalendarDate): SQL =>
     lte(timesheets.date, endDate),
   ]);
 
-/** What closing to this date would pay: the approved minutes, less those already paid. */
-export function unpaidLines(db: Queryable, endDate: CalendarDate): Lines {
-  const closedTo = db.select({ date: max(payPeriods.endDate) }).from(payPeriods);
-  return linesOfTimesheets(db, isUnpaid(endDate), {
+/** What closing would pay. Hours of a date that was closed before are adjustments. */
+export const unpaidLines = (db: Queryable, endDate: CalendarDate, last?: PayPeriod): Lines =>
+  linesOfTimesheets(db, isUnpaid(endDate), {
     minutes: sql`${timesheets.minutesWorked} - ${timesheets.minutesPaid}`,
-    adjustment: sql`(${timesheets.date} <= ${closedTo}) is true`,
+    adjustment: last ? lte(timesheets.date, last.endDate) : sql`false`,
   });
-}
 
 export const closedLines = (db: Queryable, periodId: string): Lines =>
   db

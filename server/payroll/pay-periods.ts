@@ -31,3 +31,6 @@ export async function findPayPeriod(db: Queryable, id: string): Promise<PayPerio
   const [period] = await db.select(periodColumns).from(payPeriods).where(eq(payPeriods.id, id));
   return period;
 }
+
+export const lastPayPeriod = async (db: Queryable): Promise<PayPeriod | undefined> =>
+  (await listPayPeriods(db, { limit: 1 })).items[0];
