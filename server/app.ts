@@ -1,4 +1,5 @@
 import express, { type Express } from 'express';
+import { unsubscribePages } from './alerts/unsubscribe';
 import type { Context } from './context';
 import { endpoints } from './endpoints';
 import { apiRouter } from './http/api-router';
@@ -14,6 +15,7 @@ export function createApp(context: Context, webFolder?: string): Express {
     .set('etag', false)
     .use(logRequests(context.logger), securityHeaders())
     .use('/.well-known', appLinks(context.settings))
+    .use(unsubscribePages(context))
     .use('/api', apiRouter(context, endpoints));
   if (webFolder) app.use(webApp(webFolder));
   return app.use(answerFailure(context.logger));

@@ -3,6 +3,7 @@ import type { Instant } from '@earlybell/domain/instant';
 import type { Logger } from 'pino';
 import { openDatabase, type Database } from './db/database';
 import { createLogger } from './logger';
+import { kannelSender } from './senders/kannel';
 import type { MailSender, PushSender, SmsSender } from './senders/senders';
 import { smtpSender } from './senders/smtp';
 import type { Settings } from './settings';
@@ -18,8 +19,9 @@ export interface Context {
   clock: Clock;
   logger: Logger;
   mail: MailSender;
-  /** Connections of its own, so that a code never waits behind job alerts. */
+  /** These two have connections of their own, so that they never wait behind job alerts. */
   codeMail: MailSender;
+  noticeMail: MailSender;
   sms?: SmsSender;
   push?: PushSender;
 }
@@ -38,13 +40,14 @@ export function createContext(settings: Settings, handedIn: HandedIn = {}): Cont
     clock: systemClock,
     mail: smtpSender(settings, 8),
     codeMail: smtpSender(settings, 2),
+    noticeMail: smtpSender(settings, 4),
+    sms: settings.SMS_URL ? kannelSender(settings.SMS_URL) : undefined,
     ...handedIn,
   };
 }
 
-export async function closeContext({ mail, codeMail, db }: Context): Promise<void> {
-  mail.close();
-  codeMail.close();
+export async function closeContext({ mail, codeMail, noticeMail, db }: Context): Promise<void> {
+  for (const sender of [mail, codeMail, noticeMail]) sender.close();
   await db.$client.end();
 }
 

@@ -1,39 +1,34 @@
 import { channels, type Job, type NoticeKind } from '@earlybell/domain/contract/shapes';
 import type { Instant } from '@earlybell/domain/instant';
-import { and, eq, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { channelsSetUp, type Context } from '../context';
-import { isAnyOf } from '../db/conditions';
-import type { Transaction } from '../db/database';
-import {
-  employees,
-  jobs,
-  messages,
-  preferences,
-  pushTokens,
-  schools,
-  sessions,
-} from '../db/schema';
+import { isAmong, isAnyOf } from '../db/conditions';
+import type { Queryable, Transaction } from '../db/database';
+import { employees, jobs, messages, preferences, schools } from '../db/schema';
 import { atItsSchool } from '../jobs/job-rows';
 import { activeSubstitute, isOpen, matches, milesFromHome } from '../jobs/matching';
+import { isJobAlert, isPending } from './message-facts';
+import { afterQuietHours, takesAlertsBy, takesNoticesBy } from './reachable';
 
-const NOTICE_PRIORITY = 0;
-const ALERT_PRIORITY = 1;
+export const priorities = { notice: 0, alert: 1 } as const;
+
+export const SEND_TASK = 'send';
 
 type PostingDay = Pick<Job, 'id' | 'postingId'>;
 
-const postingIdsOf = (days: PostingDay[]): string[] => days.map((day) => day.postingId);
+const postingIdsOf = (days: Pick<Job, 'postingId'>[]): string[] => days.map((day) => day.postingId);
 
-/** Joins a row, `via`, for each channel that reaches the person. */
-function joinChannels(context: Context, emailWanted: SQL): SQL {
+const via = sql`via`;
+
+/** A row, `via`, for each channel that the server has. */
+function eachChannel(context: Context): SQL {
   const setUp = channelsSetUp(context);
-  return sql`join unnest(${sql.param(channels.filter((channel) => setUp[channel]))}::channel[]) via
-    on case via
-      when 'email' then ${emailWanted} and ${employees.email} is not null
-      when 'sms' then ${preferences.alertSms} and ${employees.phoneE164} is not null
-      else ${preferences.alertPush} and exists (
-        select from ${pushTokens} join ${sessions} on ${sessions.tokenHash} = ${pushTokens.sessionHash}
-        where ${sessions.personId} = ${employees.id})
-    end`;
+  return sql`unnest(${sql.param(channels.filter((channel) => setUp[channel]))}::channel[]) ${via}`;
+}
+
+// Due since the epoch, so that no clock can find it early. A job key would make publishers queue.
+async function wakeOutbox(tx: Transaction): Promise<void> {
+  await tx.execute(sql`select from graphile_worker.add_job(${SEND_TASK}, run_at => 'epoch')`);
 }
 
 /** Queues one alert per posting, person and channel, for all who match and have not had it. */
@@ -47,15 +42,16 @@ export async function queueJobAlerts(
   await tx.execute(sql`
     insert into ${messages}
       (kind, job_id, person_id, channel, at, not_before, priority, job_starts_at, distance_miles)
-    select 'job_alert', ${jobs.postingId}, ${employees.id}, via, ${now}, ${now}, ${ALERT_PRIORITY},
-      ${jobs.startsAt}, ${milesFromHome}
+    select 'job_alert', ${jobs.postingId}, ${employees.id}, via, ${now},
+      ${afterQuietHours(via, now)}, ${priorities.alert}, ${jobs.startsAt}, ${milesFromHome}
     from ${jobs} join ${schools} on ${atItsSchool}
       join ${preferences} on ${matches(now)}
       join ${employees} on ${activeSubstitute}
-      ${joinChannels(context, sql`${preferences.alertEmail}`)}
+      join ${eachChannel(context)} on ${takesAlertsBy(via)}
     where ${isAnyOf(jobs.postingId, postingIdsOf(days))}
       and ${employees.id} is distinct from ${exceptPersonId}
     on conflict do nothing`);
+  await wakeOutbox(tx);
 }
 
 /** Tells whoever is named on these days what dispatch did, in one notice per posting. */
@@ -71,36 +67,36 @@ export async function queueNotices(
       (kind, job_id, dates, person_id, channel, at, not_before, priority, job_starts_at, distance_miles)
     select ${kind}, (array_agg(${jobs.id} order by ${jobs.date}))[1],
       array_agg(${jobs.date} order by ${jobs.date}), ${employees.id}, via, ${now}, ${now},
-      ${NOTICE_PRIORITY}, min(${jobs.startsAt}), min(${milesFromHome})
+      ${priorities.notice}, min(${jobs.startsAt}), min(${milesFromHome})
     from ${jobs} join ${schools} on ${atItsSchool}
       join ${employees} on ${employees.id} = ${jobs.acceptedBy}
       left join ${preferences} on ${preferences.personId} = ${employees.id}
-      ${joinChannels(context, sql`true`)}
+      join ${eachChannel(context)} on ${takesNoticesBy(via)}
     where ${isAnyOf(
       jobs.id,
       days.map((day) => day.id),
     )}
     group by ${jobs.postingId}, ${employees.id}, via`);
+  await wakeOutbox(tx);
 }
 
 /** Drops the unsent alerts of those of the days' postings that have no open day left. */
 export async function dropStaleAlerts(
-  tx: Transaction,
-  days: PostingDay[],
+  db: Queryable,
+  days: Pick<Job, 'postingId'>[],
   now: Instant,
 ): Promise<void> {
-  const openDays = tx
-    .select({ id: jobs.id })
+  const gone = db
+    .select({ id: jobs.postingId })
     .from(jobs)
-    .where(and(eq(jobs.postingId, messages.jobId), isOpen(jobs, now)));
-  await tx
-    .delete(messages)
-    .where(
-      and(
-        eq(messages.kind, 'job_alert'),
-        eq(messages.status, 'pending'),
-        isAnyOf(messages.jobId, postingIdsOf(days)),
-        notExists(openDays),
-      ),
-    );
+    .where(isAnyOf(jobs.postingId, postingIdsOf(days)))
+    .groupBy(jobs.postingId)
+    .having(sql`not bool_or(${isOpen(jobs, now)})`);
+  // Accept never waits for a sender, which checks the job again for the rows that it holds.
+  const unsent = db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(isJobAlert, isPending, isAmong(messages.jobId, gone)))
+    .for('update', { skipLocked: true });
+  await db.delete(messages).where(isAmong(messages.id, unsent));
 }

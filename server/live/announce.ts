@@ -7,7 +7,7 @@ export const CHANGES_CHANNEL = 'earlybell_changes';
 // A notification holds 8,000 bytes.
 const IDS_PER_NOTIFICATION = 150;
 
-interface JobsChange {
+export interface JobsChange {
   /** `hours` concerns only the job's substitute and dispatch; `jobs` may alter anyone's list. */
   kind: 'jobs' | 'hours';
   jobIds: string[];
@@ -15,7 +15,8 @@ interface JobsChange {
   formerHolderId?: string;
 }
 
-export type Change = JobsChange | { kind: 'sessions_ended'; personId: string };
+export type Change =
+  JobsChange | { kind: 'sessions_ended'; personId: string } | { kind: 'messages' };
 
 async function notify(db: Queryable, change: Change): Promise<void> {
   await db.execute(sql`select pg_notify(${CHANGES_CHANNEL}, ${JSON.stringify(change)})`);
@@ -33,3 +34,6 @@ export async function announce(db: Queryable, change: JobsChange): Promise<void>
 /** Says that one or more of a person's sessions are gone. */
 export const announceSessionsEnded = (db: Queryable, personId: string): Promise<void> =>
   notify(db, { kind: 'sessions_ended', personId });
+
+/** Says that alerts or notices have gone out, or failed to. */
+export const announceMessages = (db: Queryable): Promise<void> => notify(db, { kind: 'messages' });

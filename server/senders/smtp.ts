@@ -10,6 +10,8 @@ export function smtpSender(settings: Settings, maxConnections: number): MailSend
       url: settings.SMTP_URL,
       pool: true,
       maxConnections,
+      // A mail whose connection dropped may have been delivered, and must not go twice.
+      maxRequeues: 0,
       connectionTimeout: TIMEOUT_MS,
       greetingTimeout: TIMEOUT_MS,
       socketTimeout: TIMEOUT_MS,

@@ -1,8 +1,9 @@
 import { addMinutes } from '@earlybell/domain/instant';
-import { is, sql } from 'drizzle-orm';
+import { eq, is, sql } from 'drizzle-orm';
 import { PgTable } from 'drizzle-orm/pg-core';
 import { dropDatabase } from '../../dev/server/databases';
 import { startMailCatcher, type CaughtMail } from '../../dev/server/mail-catcher';
+import { failStuckClaims } from '../../server/alerts/claims';
 import { createContext, type HandedIn } from '../../server/context';
 import * as schema from '../../server/db/schema';
 import { createLogger } from '../../server/logger';
@@ -79,7 +80,16 @@ export async function startTestServer({ settings, handedIn, webFolder }: TestSer
     anyone: apiClient(url),
     ...factories(context, url),
     errorLogs: () => logs.filter((line) => JSON.parse(line).level >= 50),
+    /** Resolves when every message that is due has been sent, or has failed. */
+    outboxSettled: server.outbox.send,
+    /** Does now what the server does every minute, as after moving the clock. */
+    async sweep() {
+      await failStuckClaims(context);
+      await Promise.all([server.outbox.send(), server.live.checkSessions()]);
+    },
     async reset() {
+      await context.db.delete(schema.messages).where(eq(schema.messages.status, 'pending'));
+      await server.outbox.send();
       await context.db.execute(emptyEveryTable);
       for (const record of [mails, texts, pushes, logs]) record.length = 0;
       clock.set(START);
