@@ -6,6 +6,7 @@ import { formatDate, formatTime, formatTimeAt } from './format';
 import { isPunchedIn, minutesOf, pairsOf } from './hours';
 import { addMinutes, msBetween, type Instant, type Span } from './instant';
 import { ruleRefusal, type Refusal } from './refusal';
+import { dateAt } from './school-time';
 
 const EARLY_MINUTES = 30;
 const CLOCK_DRIFT_MINUTES = 5;
@@ -19,6 +20,13 @@ export const isInPunchWindow = (job: Span, at: Instant): boolean =>
 
 export const isUpcoming = ({ job, punches }: Assignment, now: Instant): boolean =>
   now < addMinutes(job.endsAt, isPunchedIn(punches) ? PUNCH_OUT_GRACE_MINUTES : 0);
+
+/** Which button the assignment shows. Punch In is there all day, and waits for its window. */
+export function punchOnOffer({ job, punches }: Assignment, now: Instant): Punch['type'] | null {
+  if (isPunchedIn(punches)) return 'out';
+  if (job.status === 'cancelled' || now > job.endsAt) return null;
+  return isInPunchWindow(job, now) || dateAt(now, job.school.timeZone) === job.date ? 'in' : null;
+}
 
 /** Of assignments in order of their start, the one that the substitute will punch next. */
 export function nextToPunch(assignments: Assignment[], now: Instant): Assignment | undefined {

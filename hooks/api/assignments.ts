@@ -56,11 +56,13 @@ export function useAssignment(jobId: string): Query<Assignment> {
   return { ...alone, data: freshest?.copy };
 }
 
+export const refreshAssignments = (): Promise<void> => refresh(list.path);
+
 async function changeUpcoming(change: (assignment: Assignment) => Assignment): Promise<void> {
   // An answer already on its way would put the old state back.
   await queryClient.cancelQueries({ queryKey: keyOfPath(list.path) });
   queryClient.setQueryData<Assignment[]>(upcomingKey, (upcoming) => upcoming?.map(change));
-  void refresh(list.path);
+  void refreshAssignments();
 }
 
 /** Shows what the server answered to a change, even if the connection drops right after. */

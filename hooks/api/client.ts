@@ -4,6 +4,7 @@ import { Refusal } from '@earlybell/domain/refusal';
 import { SERVER_URL } from '@/constants/server';
 import { closeSession } from '@/hooks/auth/session';
 import { store } from '@/store';
+import { doubtConnection, serverAnswered } from './connectivity';
 
 const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 180_000;
@@ -85,9 +86,14 @@ export function callApi<R extends Route>(route: R, input: RouteInput<R>): Promis
 export async function callApi(route: Route, input: AnyInput): Promise<unknown> {
   const token = route.access === 'anyone' ? undefined : currentToken();
   try {
-    return await exchange(route, input, token);
+    const answer = await exchange(route, input, token);
+    serverAnswered();
+    return answer;
   } catch (error) {
-    if (!(error instanceof Refusal)) throw new Unreachable(error);
+    if (!(error instanceof Refusal)) {
+      doubtConnection();
+      throw new Unreachable(error);
+    }
     // A slow answer to the last person's call must not sign the next one out.
     if (error.status === 401 && token && token === currentToken()) await closeSession();
     throw error;
