@@ -1,5 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { watchConnectivity } from '@/hooks/api/connectivity';
 import { restoreSession } from '@/hooks/auth/session';
 import { useAppFonts } from '@/hooks/device/use-app-fonts';
 import { useStoreState } from '@/store';
@@ -11,6 +12,7 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
   const restored = useStoreState((state) => state.session.restored);
   const ready = useAppFonts() && restored;
 
+  useEffect(() => watchConnectivity(), []);
   useEffect(() => void restoreSession(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
