@@ -3,7 +3,7 @@
 import type { Filter } from '@earlybell/domain/contract/offers';
 import { EARTH_RADIUS_MILES } from '@earlybell/domain/distance';
 import type { Instant } from '@earlybell/domain/instant';
-import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { allOf } from '../db/conditions';
 import {
@@ -16,13 +16,24 @@ import {
   unavailableDates,
 } from '../db/schema';
 
-type Now = Instant | Placeholder;
+export type Now = Instant | SQLWrapper;
 
 /** `milesBetween` the home base and the school. Null without a home base. */
 export const milesFromHome = sql<number>`(${sql.raw(String(2 * EARTH_RADIUS_MILES))} * asin(sqrt(float8smaller(1,
   sin(radians(${schools.lat} - ${preferences.homeLat}) / 2) ^ 2 +
   cos(radians(${preferences.homeLat})) * cos(radians(${schools.lat})) *
   sin(radians(${schools.lng} - ${preferences.homeLng}) / 2) ^ 2))))`;
+
+// Under the true 69.09, to leave room for the circle's bulge in longitude.
+const MILES_PER_DEGREE = sql.raw('68::float8');
+
+/** A cheap first cut, true of every school within `miles` and of few others. */
+export const inBoxAroundHome = (miles: SQLWrapper): SQL => {
+  const degrees = sql`(${miles} / ${MILES_PER_DEGREE})`;
+  const degreesEastOrWest = sql`(180 - abs(180 - abs(${schools.lng} - ${preferences.homeLng})))`;
+  return sql`(abs(${schools.lat} - ${preferences.homeLat}) <= ${degrees}
+    and ${degreesEastOrWest} * cos(radians(${preferences.homeLat})) <= ${degrees})`;
+};
 
 /** Joins `employees` to `preferences`, keeping those who can be offered work. */
 export const activeSubstitute = sql`(${employees.id} = ${preferences.personId}
@@ -41,8 +52,10 @@ export const unavailableOn = (date: SQLWrapper): SQL => sql`(
 /** A day of the same posting as the row of `jobs`, within `fromOpenDays`. */
 export const day = alias(jobs, 'day');
 
+export type JobsTable = typeof jobs | typeof day;
+
 // The status is written out, because a partial index cannot match a parameter.
-export const isOpen = (job: typeof jobs | typeof day, now: Now): SQL =>
+export const isOpen = (job: JobsTable, now: Now): SQL =>
   sql`(${job.status} = 'open' and ${job.endsAt} > ${now})`;
 
 export const fromOpenDays = (now: Now): SQL =>

@@ -1,13 +1,25 @@
 import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import type { Offer } from '@earlybell/domain/contract/shapes';
-import type { Instant } from '@earlybell/domain/instant';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { jobs, preferences } from '../db/schema';
 import { jobColumns } from '../jobs/job-rows';
-import { day, fromOpenDays, milesFromHome } from '../jobs/matching';
+import { day, fromOpenDays, milesFromHome, type JobsTable, type Now } from '../jobs/matching';
 
 const held = alias(jobs, 'held');
+
+export const inPostingOf = (jobId: string | Placeholder): SQL =>
+  sql`${jobs.postingId} = (select ${day.postingId} from ${jobs} ${day} where ${day.id} = ${jobId})`;
+
+/** The job runs into an assignment of the owner of the joined row of `preferences`. */
+export const overlapsAssignment = (job: JobsTable): SQL<boolean> => sql`exists (
+  select from ${jobs} ${held}
+  where ${held.acceptedBy} = ${preferences.personId} and ${held.status} <> 'cancelled'
+    and ${held.startsAt} > ${job.startsAt} - interval '25 hours'
+    and ${held.startsAt} < ${job.endsAt} and ${held.endsAt} > ${job.startsAt})`;
+
+const dayJson = (job: JobsTable): SQL => sql`json_build_object('id', ${job.id}, 'date', ${job.date},
+  'startTime', left(${job.startTime}::text, 5), 'endTime', left(${job.endTime}::text, 5))`;
 
 type PostingColumns = typeof jobColumns & {
   openedAt: typeof jobs.openedAt;
@@ -15,13 +27,12 @@ type PostingColumns = typeof jobColumns & {
 };
 
 /** The part of an `Offer` that is the same for everyone, from `jobs` and `schools`. */
-export const postingColumns = (now: Instant | Placeholder): PostingColumns => ({
+export const postingColumns = (now: Now): PostingColumns => ({
   ...jobColumns,
   openedAt: jobs.openedAt,
-  days: sql`(select coalesce(json_agg(json_build_object(
-    'id', ${day.id}, 'date', ${day.date},
-    'startTime', left(${day.startTime}::text, 5), 'endTime', left(${day.endTime}::text, 5)
-  ) order by ${day.date}), '[]') ${fromOpenDays(now)})`,
+  days: sql`case when ${jobs.multiDay}
+    then (select coalesce(json_agg(${dayJson(day)} order by ${day.date}), '[]') ${fromOpenDays(now)})
+    else json_build_array(${dayJson(jobs)}) end`,
 });
 
 interface PersonalColumns {
@@ -30,11 +41,9 @@ interface PersonalColumns {
 }
 
 /** The rest of an `Offer`, for the owner of the joined row of `preferences`. */
-export const personalColumns = (now: Instant | Placeholder): PersonalColumns => ({
+export const personalColumns = (now: Now): PersonalColumns => ({
   distanceMiles: milesFromHome,
-  overlapDate: sql`(select min(${day.date}) ${fromOpenDays(now)} and exists (
-    select from ${jobs} ${held}
-    where ${held.acceptedBy} = ${preferences.personId} and ${held.status} <> 'cancelled'
-      and ${held.startsAt} > ${day.startsAt} - interval '25 hours'
-      and ${held.startsAt} < ${day.endsAt} and ${held.endsAt} > ${day.startsAt}))`,
+  overlapDate: sql`case when ${jobs.multiDay}
+    then (select min(${day.date}) ${fromOpenDays(now)} and ${overlapsAssignment(day)})
+    when ${overlapsAssignment(jobs)} then ${jobs.date} end`,
 });

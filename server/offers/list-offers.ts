@@ -1,0 +1,82 @@
+import { id, instant, type PageQuery } from '@earlybell/domain/contract/fields';
+import type { Offer, Page } from '@earlybell/domain/contract/shapes';
+import { toInstant } from '@earlybell/domain/instant';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { argument } from '../db/argument';
+import { prepared } from '../db/database';
+import { keyset } from '../db/keyset';
+import { jobs, preferences, schools } from '../db/schema';
+import { atItsSchool } from '../jobs/job-rows';
+import {
+  filters,
+  inBoxAroundHome,
+  leadsItsPosting,
+  milesFromHome,
+  savedPosting,
+} from '../jobs/matching';
+import { personalColumns, postingColumns } from './offer-rows';
+
+const nearestFirst = keyset<Offer & { distanceMiles: number }>([
+  { by: sql`page.miles`, of: (offer) => offer.distanceMiles, schema: z.number() },
+  { by: sql`page.starts_at`, of: (offer) => offer.startsAt, schema: instant },
+  { by: sql`page.id`, of: (offer) => offer.id, schema: id },
+]);
+
+const BEFORE_THE_FIRST = [-1, toInstant(0), null];
+
+const now = argument('now', 'timestamptz');
+const afterMiles = argument('miles', 'float8');
+const passes = filters(savedPosting(now));
+
+const schoolsInRange = sql`
+  select ${schools.id}, ${milesFromHome} miles from ${schools}
+  where ${inBoxAroundHome(preferences.maxDistanceMiles)} and ${passes.distance} and ${passes.school}
+  order by miles offset 0`;
+
+const offersAtSchool = sql`
+  select ${jobs.id}, ${jobs.startsAt} from ${jobs}
+  where ${jobs.schoolId} = near.id and ${leadsItsPosting(now)} and ${passes.subject}
+    and (${passes.availability}) <> ${argument('onUnavailableDates', 'boolean')}
+  offset 0`;
+
+// Visits schools from the nearest outwards, and stops once the page is full.
+// Each `offset 0` keeps the planner from merging that subquery into one big join.
+const pageOfIds = sql`lateral (
+  select near.miles, offered.starts_at, offered.id
+  from (${schoolsInRange}) near cross join lateral (${offersAtSchool}) offered
+  where near.miles >= ${afterMiles} and (near.miles, offered.starts_at, offered.id) >
+    (${afterMiles}, ${argument('startsAt', 'timestamptz')}, ${argument('jobId', 'uuid')})
+  order by near.miles, offered.starts_at, offered.id
+  limit ${argument('rows', 'int')}) page`;
+
+const offersPage = prepared((db) =>
+  db
+    .select({ ...postingColumns(now), ...personalColumns(now) })
+    .from(preferences)
+    .crossJoin(pageOfIds)
+    .innerJoin(jobs, eq(jobs.id, sql`page.id`))
+    .innerJoin(schools, atItsSchool)
+    .where(eq(preferences.personId, sql.placeholder('personId')))
+    .orderBy(...nearestFirst.orderBy)
+    .prepare('offers_page'),
+);
+
+export async function listOffers(
+  { db, clock }: Context,
+  personId: string,
+  { cursor, limit, onUnavailableDates }: PageQuery & { onUnavailableDates: boolean },
+): Promise<Page<Offer>> {
+  const [miles, startsAt, jobId] = cursor ? nearestFirst.read(cursor) : BEFORE_THE_FIRST;
+  const offers = await offersPage(db).execute({
+    personId,
+    now: clock.now(),
+    onUnavailableDates,
+    miles,
+    startsAt,
+    jobId,
+    rows: limit + 1,
+  });
+  return nearestFirst.page(offers, limit);
+}
