@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlatList, View, type FlatListProps } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/device/use-pull-to-refresh';
 
@@ -17,7 +17,8 @@ type PagedQuery = Query<unknown> & {
   fetchNextPage?: () => Promise<unknown>;
 };
 
-type PagedListProps<Item> = {
+type PagedListProps<Item> = Pick<FlatListProps<Item>, 'onScroll' | 'onScrollToIndexFailed'> & {
+  ref?: Ref<FlatList<Item>>;
   query: PagedQuery;
   items: readonly Item[];
   keyOf: (item: Item) => string;
@@ -43,6 +44,7 @@ export function PagedList<Item>({
   header,
   footer,
   variant = 'cards',
+  ...scrolling
 }: PagedListProps<Item>): ReactElement {
   const { data, error, fetchStatus, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
   const contentStyle = useContentStyle();
@@ -62,6 +64,7 @@ export function PagedList<Item>({
 
   return (
     <FlatList
+      {...scrolling}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}
