@@ -11,6 +11,8 @@ export interface Mail {
 
 export interface MailSender {
   send(mail: Mail): Promise<void>;
+  /** Fails if the mail server cannot be reached or refuses our login. */
+  check(): Promise<void>;
   close(): void;
 }
 

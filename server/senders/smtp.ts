@@ -18,8 +18,14 @@ export function smtpSender(settings: Settings, maxConnections: number): MailSend
     },
     { from: settings.MAIL_FROM, replyTo: settings.DISPATCH_EMAIL },
   );
+  let checking: Promise<unknown> | undefined;
   return {
     send: async (mail) => void (await transport.sendMail(mail)),
+    // A check opens a connection outside the pool, so those that coincide share one.
+    check: async () => {
+      checking ??= transport.verify().finally(() => (checking = undefined));
+      await checking;
+    },
     close: () => transport.close(),
   };
 }
