@@ -72,10 +72,14 @@ export function receiveOffer(offer: Offer): void {
   patchDetails(offer.postingId, () => asOpen(offer));
 }
 
+export const acceptKey = (postingId: string): string[] => ['accept', postingId];
+
 /** A posting has no open day left. Whoever it now belongs to keeps seeing it as theirs. */
 export function withdrawOffer(postingId: string, status: JobStatus): void {
   const standing = status === 'cancelled' ? 'cancelled' : 'filled';
   patch<OfferPages>(everyList, (list) => without(list, postingId));
+  // This may be news of the substitute's own accept, ahead of its answer.
+  if (queryClient.isMutating({ mutationKey: acceptKey(postingId) })) return;
   patchDetails(postingId, (detail) =>
     detail.standing === 'open' ? { ...detail, status, standing } : detail,
   );

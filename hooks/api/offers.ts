@@ -2,7 +2,7 @@ import { offerRoutes, type MissingJobs, type OfferDetail } from '@earlybell/doma
 import type { Offer } from '@earlybell/domain/contract/shapes';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from './client';
-import { claimOffer, listedOffer } from './offer-cache';
+import { acceptKey, claimOffer, listedOffer } from './offer-cache';
 import { refresh } from './query-client';
 import { routeQuery, useRoutePages, type PagedQuery, type RouteMutation } from './route-hooks';
 
@@ -17,10 +17,9 @@ export const useOffer = (id: string): UseQueryResult<OfferDetail> =>
     initialDataUpdatedAt: () => listedOffer(id).updatedAt,
   });
 
-export type AcceptJob = RouteMutation<typeof offerRoutes.accept>;
-
-export const useAcceptJob = (): AcceptJob =>
+export const useAcceptJob = (postingId: string): RouteMutation<typeof offerRoutes.accept> =>
   useMutation({
+    mutationKey: acceptKey(postingId),
     mutationFn: (input) => callApi(offerRoutes.accept, input),
     onSuccess: claimOffer,
     onSettled: () => void refresh('/jobs', '/assignments', '/unavailable'),
