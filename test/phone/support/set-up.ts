@@ -1,0 +1,4 @@
+// Runs before each test file.
+import { resetNativeModules } from './native-modules';
+
+beforeEach(resetNativeModules);
