@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { byId, date, pageQuery } from './fields';
 import type { Routes } from './route';
 import { csvFile, pageOf } from './shapes';
-import { endsAfterItStarts } from './timesheets';
+import { periodQuery } from './timesheets';
 
 /** What one row of a payroll file stands for. */
-const grouping = z.enum(['assignment', 'employee'], 'Use assignment or employee.');
-export type Grouping = z.output<typeof grouping>;
+export const groupings = ['assignment', 'employee'] as const;
+export type Grouping = (typeof groupings)[number];
 
-const fileQuery = z.object({ by: grouping.default('assignment') });
+const by = z.enum(groupings, 'Use assignment or employee.').default('assignment');
 
 const payTotals = z.object({
   timesheets: z.number(),
@@ -39,7 +39,7 @@ export const payrollRoutes = {
     method: 'GET',
     path: '/dispatch/payroll.csv',
     access: 'dispatcher',
-    query: fileQuery.extend({ from: date, to: date }).check(endsAfterItStarts),
+    query: periodQuery.safeExtend({ by }),
     answer: csvFile,
   },
   periods: {
@@ -68,7 +68,7 @@ export const payrollRoutes = {
     path: '/dispatch/pay-periods/:id/payroll.csv',
     access: 'dispatcher',
     params: byId,
-    query: fileQuery,
+    query: z.object({ by }),
     answer: csvFile,
   },
 } satisfies Routes;

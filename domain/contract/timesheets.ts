@@ -7,7 +7,7 @@ export const MOST_PAIRS = 20;
 /** Keeps a bulk approval's body under the size limit, and its locks brief. */
 export const APPROVALS_PER_CALL = 500;
 
-export const endsAfterItStarts = z.refine<{ from?: string; to?: string }>(
+const endsAfterItStarts = z.refine<{ from?: string; to?: string }>(
   ({ from, to }) => !from || !to || from <= to,
   { path: ['to'], error: 'The last day cannot be before the first.' },
 );
@@ -22,10 +22,9 @@ const timesheetQuery = searchQuery
   .check(endsAfterItStarts);
 export type TimesheetQuery = z.output<typeof timesheetQuery>;
 
-const periodSearch = searchQuery
-  .pick({ search: true })
-  .extend({ from: date, to: date })
-  .check(endsAfterItStarts);
+export const periodQuery = z.object({ from: date, to: date }).check(endsAfterItStarts);
+
+const periodSearch = periodQuery.safeExtend({ search: searchQuery.shape.search });
 export type PeriodSearch = z.output<typeof periodSearch>;
 
 /** How many are pending, and the date of the oldest. */

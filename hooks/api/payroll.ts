@@ -2,9 +2,11 @@ import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import {
   payrollRoutes,
   type ClosePreview,
+  type Grouping,
   type PayPeriod,
 } from '@earlybell/domain/contract/payroll';
-import type { RouteInput } from '@earlybell/domain/contract/route';
+import type { CsvFile } from '@earlybell/domain/contract/shapes';
+import type { Period } from '@earlybell/domain/period';
 import {
   useMutation,
   useQuery,
@@ -30,17 +32,13 @@ export const useClosePreview = (endDate: CalendarDate): UseQueryResult<ClosePrev
 export const useClosePayPeriod = (): RouteMutation<typeof payrollRoutes.close> =>
   useRouteMutation(payrollRoutes.close, [payrollRoutes.periods.path, '/dispatch/timesheets']);
 
-type FileRequest =
-  RouteInput<typeof payrollRoutes.export> | RouteInput<typeof payrollRoutes.periodFile>;
+/** A range of dates, for its approved hours, or a closed period. */
+export type FileSource = Period | Pick<PayPeriod, 'id'>;
 
-async function savePayrollFile(request: FileRequest): Promise<void> {
-  const file =
-    'params' in request
-      ? await callApi(payrollRoutes.periodFile, request)
-      : await callApi(payrollRoutes.export, request);
-  await saveCsv(file);
-}
+const fetchFile = (source: FileSource, by: Grouping): Promise<CsvFile> =>
+  'id' in source
+    ? callApi(payrollRoutes.periodFile, { params: source, query: { by } })
+    : callApi(payrollRoutes.export, { query: { ...source, by } });
 
-/** Saves the approved hours of a range of dates, or a closed period's file. */
-export const useSavePayrollFile = (): UseMutationResult<void, Error, FileRequest> =>
-  useMutation({ mutationFn: savePayrollFile });
+export const useSavePayrollFile = (source: FileSource): UseMutationResult<void, Error, Grouping> =>
+  useMutation({ mutationFn: (by) => fetchFile(source, by).then(saveCsv) });

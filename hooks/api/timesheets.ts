@@ -10,7 +10,6 @@ import {
 } from '@earlybell/domain/contract/timesheets';
 import { MS_PER_MINUTE } from '@earlybell/domain/instant';
 import {
-  keepPreviousData,
   useMutation,
   useQuery,
   type UseMutationResult,
@@ -38,11 +37,7 @@ export const useTimesheets = (
   useRoutePages(timesheetRoutes.list, { query }, { refetchInterval });
 
 export const useTimesheetCounts = (query: PeriodSearch): UseQueryResult<TimesheetCounts> =>
-  useQuery({
-    ...routeQuery(timesheetRoutes.counts, { query }),
-    placeholderData: keepPreviousData,
-    refetchInterval,
-  });
+  useQuery({ ...routeQuery(timesheetRoutes.counts, { query }), refetchInterval });
 
 /** How many timesheets wait for dispatch, of any date. It is 0 until known. */
 export const usePendingTimesheetCount = (): number =>

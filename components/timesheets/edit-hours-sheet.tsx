@@ -1,0 +1,82 @@
+import type { DispatchAssignment } from '@earlybell/domain/contract/shapes';
+import { formatDate, formatName } from '@earlybell/domain/format';
+import { findPairProblem, resolvePairs } from '@earlybell/domain/punch-edit';
+import { useState, type ReactElement } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { FormField } from '@/components/ui/form-field';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useToast } from '@/components/ui/toast';
+import { useEditPunches } from '@/hooks/api/timesheets';
+import { useNow } from '@/hooks/device/use-now';
+import { useActionForm } from '@/hooks/use-action-form';
+import { formatJobTimes } from '@/utils/job-text';
+import { hoursForm, startingHours } from './hours-form';
+import { PairFields } from './pair-fields';
+
+type EditHoursSheetProps = { assignment: DispatchAssignment; onClose: () => void };
+
+export function EditHoursSheet({ assignment, onClose }: EditHoursSheetProps): ReactElement {
+  const { job, timesheet } = assignment;
+  const now = useNow();
+  const edit = useEditPunches();
+  const toast = useToast();
+  const form = useActionForm({
+    schema: hoursForm,
+    defaultValues: startingHours(assignment, now),
+    action: async ({ pairs: typed, reason }): Promise<void> => {
+      const pairs = resolvePairs(typed, job.date, job.school.timeZone);
+      const problem = findPairProblem(pairs, now);
+      if (problem) {
+        form.setError(`pairs.${problem.index}.${problem.side}`, { message: problem.message });
+        return;
+      }
+      await edit.mutateAsync({ params: { jobId: job.id }, body: { pairs, reason } });
+      toast.show('Hours saved, and pending approval');
+      onClose();
+    },
+  });
+  const failure = form.failure?.message ?? form.formState.errors.pairs?.message;
+  const [discarding, setDiscarding] = useState(false);
+
+  return (
+    <Sheet
+      visible
+      title="Edit hours"
+      onClose={form.formState.isDirty ? () => setDiscarding(true) : onClose}
+      footer={<Button label="Save hours" busy={form.busy} onPress={form.submit} />}
+    >
+      <Text variant="label">
+        {[
+          formatName(job.acceptedBy),
+          formatDate(job.date),
+          job.school.name,
+          formatJobTimes(job),
+        ].join(' · ')}
+      </Text>
+      {timesheet.disputeNote !== null && (
+        <Banner icon="chatbubble-outline" lead="Their note:" message={timesheet.disputeNote} />
+      )}
+      <PairFields form={form} job={job} />
+      <FormField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        hint="The substitute sees this. Their own punches stay on record."
+        onSubmitEditing={form.submit}
+      />
+      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <ConfirmDialog
+        danger
+        visible={discarding}
+        title="Discard your changes?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={() => setDiscarding(false)}
+      />
+    </Sheet>
+  );
+}
