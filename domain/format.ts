@@ -35,8 +35,11 @@ export const formatTimeAt = (instant: Instant, timeZone: string): string =>
 export const formatTimeRange = ({ startTime, endTime }: Omit<Schedule, 'date'>): string =>
   `${formatTime(startTime)} – ${formatTime(endTime)}`;
 
-export const formatDuration = (minutes: number): string =>
-  `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')} min`;
+export function formatDuration(minutes: number): string {
+  if (minutes < 0) return `−${formatDuration(-minutes)}`;
+  const hours = Math.floor(minutes / 60).toLocaleString('en-US');
+  return `${hours} h ${String(minutes % 60).padStart(2, '0')} min`;
+}
 
 export const formatMiles = (miles: number): string => `${miles.toFixed(1)} mi`;
 

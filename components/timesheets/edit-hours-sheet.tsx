@@ -1,5 +1,6 @@
 import type { DispatchAssignment } from '@earlybell/domain/contract/shapes';
 import { formatDate, formatName } from '@earlybell/domain/format';
+import { toInstant } from '@earlybell/domain/instant';
 import { findPairProblem, resolvePairs } from '@earlybell/domain/punch-edit';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
@@ -28,7 +29,7 @@ export function EditHoursSheet({ assignment, onClose }: EditHoursSheetProps): Re
     defaultValues: startingHours(assignment, now),
     action: async ({ pairs: typed, reason }): Promise<void> => {
       const pairs = resolvePairs(typed, job.date, job.school.timeZone);
-      const problem = findPairProblem(pairs, now);
+      const problem = findPairProblem(pairs, toInstant(Date.now()));
       if (problem) {
         form.setError(`pairs.${problem.index}.${problem.side}`, { message: problem.message });
         return;
