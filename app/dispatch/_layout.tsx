@@ -1,21 +1,23 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { RoleGate } from '@/components/auth/role-gate';
-import { SidebarLayout, type SidebarItem } from '@/components/ui/sidebar-layout';
+import { SidebarLayout } from '@/components/ui/sidebar-layout';
+import { useDispatchPlaces } from '@/hooks/use-dispatch-places';
 
-const items: SidebarItem[] = [
-  { href: '/dispatch', label: 'Home', icon: 'home' },
-  { href: '/dispatch/post-job', label: 'Post Job', icon: 'add-circle' },
-  { href: '/dispatch/roster', label: 'Roster', icon: 'people' },
-  { href: '/dispatch/timesheets', label: 'Timesheets', icon: 'time' },
-];
+// Behind the gate, since only a dispatcher may ask for the badges' counts.
+function Desk(): ReactElement {
+  const { main, more } = useDispatchPlaces();
+  return (
+    <SidebarLayout items={[...main, ...more]}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </SidebarLayout>
+  );
+}
 
 export default function DispatchLayout(): ReactElement {
   return (
     <RoleGate admits="dispatcher">
-      <SidebarLayout items={items}>
-        <Stack screenOptions={{ headerShown: false }} />
-      </SidebarLayout>
+      <Desk />
     </RoleGate>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import type { KeyboardEventHandler, ReactElement } from 'react';
+import { Keyboard, Platform } from 'react-native';
 
 import { classNames } from '@/utils/class-names';
 
@@ -10,7 +10,12 @@ import { Touchable } from './touchable';
 
 export type PickerLook = { label: string; placeholder?: string; icon?: IconName; error?: string };
 
-type PickerFieldProps = PickerLook & { chosen?: string; open: boolean; onOpen: () => void };
+type PickerFieldProps = PickerLook & {
+  chosen?: string;
+  open: boolean;
+  onOpen: () => void;
+  onKeyDown?: KeyboardEventHandler;
+};
 
 /** A field that shows what is chosen, and opens a sheet to choose in. */
 export function PickerField({
@@ -21,6 +26,7 @@ export function PickerField({
   chosen,
   open,
   onOpen,
+  onKeyDown,
 }: PickerFieldProps): ReactElement {
   const shown = chosen ?? placeholder;
   return (
@@ -29,6 +35,7 @@ export function PickerField({
         aria-label={`${label}: ${shown}`}
         aria-haspopup="dialog"
         aria-expanded={open}
+        {...(Platform.OS === 'web' && { onKeyDown })}
         onPress={() => {
           if (Keyboard.isVisible()) Keyboard.dismiss();
           onOpen();

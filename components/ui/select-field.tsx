@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTypeAhead } from '@/hooks/use-type-ahead';
 import { classNames } from '@/utils/class-names';
 
 import { Icon } from './icon';
@@ -50,10 +51,17 @@ export function SelectField<Value extends string | number>({
 }: SelectFieldProps<Value>): ReactElement {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
+  const typeAhead = useTypeAhead(options, (option) => onChange(option.value));
 
   return (
     <View className={className}>
-      <PickerField {...look} chosen={chosen?.label} open={open} onOpen={() => setOpen(true)} />
+      <PickerField
+        {...look}
+        chosen={chosen?.label}
+        open={open}
+        onOpen={() => setOpen(true)}
+        onKeyDown={typeAhead}
+      />
       <Sheet visible={open} title={look.label} onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label={look.label} className="-mx-3">
           {options.map((option) => (

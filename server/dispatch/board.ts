@@ -1,6 +1,12 @@
-import type { Attention, BoardJob, BoardQuery, JobRecord } from '@earlybell/domain/contract/board';
+import {
+  boardStatuses,
+  type Attention,
+  type BoardJob,
+  type BoardQuery,
+  type JobRecord,
+} from '@earlybell/domain/contract/board';
 import * as fields from '@earlybell/domain/contract/fields';
-import type { JobStatus, Page } from '@earlybell/domain/contract/shapes';
+import type { Page } from '@earlybell/domain/contract/shapes';
 import { addMinutes, type Instant } from '@earlybell/domain/instant';
 import { notFound } from '@earlybell/domain/refusal';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
@@ -25,13 +31,11 @@ export const attentionAt = (now: Instant): SQL<Attention | null> => sql`case
     and ${jobs.startsAt} <= ${addMinutes(now, -ARRIVAL_GRACE_MINUTES)} then 'not_arrived'
   end`;
 
-const statusOrder: JobStatus[] = ['open', 'filled', 'completed', 'cancelled'];
-
 const boardOrder = keyset<BoardJob>([
   { by: jobs.date, of: (job) => job.date, schema: fields.date },
   {
-    by: sql`array_position(${sql.param(statusOrder)}::job_status[], ${jobs.status})`,
-    of: (job) => statusOrder.indexOf(job.status) + 1,
+    by: sql`array_position(${sql.param(boardStatuses)}::job_status[], ${jobs.status})`,
+    of: (job) => boardStatuses.indexOf(job.status) + 1,
     schema: z.int32(),
   },
   { by: jobs.startsAt, of: (job) => job.startsAt, schema: fields.instant },

@@ -1,0 +1,28 @@
+import { formatDate, formatNearDate } from '@earlybell/domain/format';
+import type { ReactElement } from 'react';
+import { Board } from '@/components/board/board';
+import { DayControls } from '@/components/board/day-controls';
+import { DayCounts } from '@/components/board/day-counts';
+import { OfflineBanner } from '@/components/offline/offline-banner';
+import { Screen } from '@/components/ui/screen';
+import { useDaySummary } from '@/hooks/api/board';
+import { useDeviceToday } from '@/hooks/device/use-now';
+import { useDateParam } from '@/hooks/use-date-param';
+
+export default function HomeScreen(): ReactElement {
+  const today = useDeviceToday();
+  const [date, setDate] = useDateParam();
+  const summary = useDaySummary(date);
+  return (
+    <Screen
+      eyebrow={formatDate(date, 'long')}
+      title={formatNearDate(date, today, 'monthDay')}
+      actions={<DayControls date={date} onChange={setDate} />}
+      hero={<DayCounts summary={summary.data} />}
+      banner={<OfflineBanner updatedAt={summary.dataUpdatedAt} />}
+      scroll={false}
+    >
+      <Board key={date} date={date} summary={summary} />
+    </Screen>
+  );
+}

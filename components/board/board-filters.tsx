@@ -1,0 +1,80 @@
+import {
+  attentionKinds,
+  boardStatuses,
+  type Attention,
+  type BoardQuery,
+  type DaySummary,
+} from '@earlybell/domain/contract/board';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { SearchField } from '@/components/ui/search-field';
+import { refresh } from '@/hooks/api/query-client';
+import { statusLooks } from './job-standing';
+
+export type BoardFilter = Pick<BoardQuery, 'status' | 'attention'>;
+
+const attentionLabels: Record<Attention, string> = {
+  not_arrived: 'Not arrived',
+  starting_soon: 'Starting soon',
+};
+
+export function labelOf({ status, attention }: BoardFilter): string {
+  if (attention) return attentionLabels[attention];
+  return status ? statusLooks[status].label : 'All';
+}
+
+type BoardFiltersProps = {
+  summary?: DaySummary;
+  search: string;
+  onSearch: (search: string) => void;
+  filter: BoardFilter;
+  onFilter: (filter: BoardFilter) => void;
+};
+
+export function BoardFilters({
+  summary,
+  search,
+  onSearch,
+  filter,
+  onFilter,
+}: BoardFiltersProps): ReactElement {
+  const choices: BoardFilter[] = [
+    {},
+    ...attentionKinds
+      .filter((kind) => kind === filter.attention || summary?.attention[kind].count)
+      .map((attention) => ({ attention })),
+    ...boardStatuses.map((status) => ({ status })),
+  ];
+  return (
+    <View className="gap-2.5">
+      <View className="flex-row items-center gap-2">
+        <SearchField
+          label="Search school or substitute"
+          value={search}
+          onChangeText={onSearch}
+          className="flex-1"
+        />
+        <IconButton icon="refresh" label="Refresh" onPress={() => void refresh('/dispatch')} />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View role="radiogroup" aria-label="Show" className="flex-row gap-2">
+          {choices.map((choice) => (
+            <Chip
+              key={labelOf(choice)}
+              role="radio"
+              label={labelOf(choice)}
+              selected={labelOf(choice) === labelOf(filter)}
+              onPress={() => onFilter(choice)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

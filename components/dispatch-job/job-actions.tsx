@@ -1,0 +1,39 @@
+import type { JobRecord } from '@earlybell/domain/contract/board';
+import { cancellableStatuses } from '@earlybell/domain/posting-days';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { CallOffDialog } from './call-off-dialog';
+import { EditJobDialog } from './edit-job-dialog';
+
+const look = { variant: 'secondary', compact: true, className: 'grow basis-[8rem]' } as const;
+
+type JobActionsProps = { job: JobRecord; onOpenJob: (jobId: string) => void };
+
+export function JobActions({ job, onOpenJob }: JobActionsProps): ReactElement {
+  const [dialog, setDialog] = useState<'release' | 'edit' | 'cancel'>();
+  const shown = { job, onClose: () => setDialog(undefined) };
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      {job.status === 'filled' && (
+        <Button {...look} variant="primary" label="Release" onPress={() => setDialog('release')} />
+      )}
+      {job.status !== 'cancelled' && (
+        <Button {...look} label="Edit" onPress={() => setDialog('edit')} />
+      )}
+      <Button
+        {...look}
+        label="Post again"
+        onPress={() => router.navigate(`/dispatch/post-job?like=${job.id}`)}
+      />
+      {cancellableStatuses.includes(job.status) && (
+        <Button {...look} variant="danger" label="Cancel job" onPress={() => setDialog('cancel')} />
+      )}
+
+      {dialog === 'release' && <CallOffDialog {...shown} kind="release" onDone={onOpenJob} />}
+      {dialog === 'cancel' && <CallOffDialog {...shown} kind="cancel" />}
+      {dialog === 'edit' && <EditJobDialog {...shown} />}
+    </View>
+  );
+}
