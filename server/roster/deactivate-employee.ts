@@ -2,8 +2,10 @@ import { ruleRefusal } from '@earlybell/domain/refusal';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { endSessions } from '../accounts/sessions';
 import type { Context } from '../context';
+import { allOf, isAnyOf } from '../db/conditions';
 import type { Transaction } from '../db/database';
-import { employees } from '../db/schema';
+import { employees, jobs, sessions } from '../db/schema';
+import { lockJobs } from '../jobs/job-rows';
 import { reopenAssignments } from '../jobs/reopen-assignments';
 import { lockEmployee } from './employee-rows';
 
@@ -23,7 +25,33 @@ async function requireAnotherDispatcher(tx: Transaction, personId: string): Prom
   }
 }
 
-/** Signs the person out and reopens their coming assignments. Safe to repeat. */
+/** Signs people out and reopens their coming assignments. It does not guard the last dispatcher. */
+export async function deactivateAll(
+  context: Context,
+  tx: Transaction,
+  { personIds, actorId }: { personIds: string[]; actorId: string },
+): Promise<void> {
+  await tx
+    .update(employees)
+    .set({ rosterStatus: 'inactive' })
+    .where(isAnyOf(employees.id, personIds));
+
+  const signedIn = await tx
+    .selectDistinct({ personId: sessions.personId })
+    .from(sessions)
+    .where(isAnyOf(sessions.personId, personIds));
+  for (const { personId } of signedIn) await endSessions(tx, personId);
+
+  const held = await lockJobs(
+    tx,
+    allOf([isAnyOf(jobs.acceptedBy, personIds), eq(jobs.status, 'filled')]),
+  );
+  for (const personId of new Set(held.flatMap((job) => job.holderId ?? []))) {
+    await reopenAssignments(context, tx, { personId, actorId });
+  }
+}
+
+/** Safe to repeat. */
 export async function deactivateEmployee(
   context: Context,
   tx: Transaction,
@@ -32,7 +60,5 @@ export async function deactivateEmployee(
   const { role, rosterStatus } = await lockEmployee(tx, personId);
   if (rosterStatus === 'inactive') return;
   if (role === 'dispatcher') await requireAnotherDispatcher(tx, personId);
-  await tx.update(employees).set({ rosterStatus: 'inactive' }).where(eq(employees.id, personId));
-  await endSessions(tx, personId);
-  await reopenAssignments(context, tx, { personId, actorId });
+  await deactivateAll(context, tx, { personIds: [personId], actorId });
 }

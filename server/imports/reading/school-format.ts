@@ -1,0 +1,130 @@
+import type { importFields } from '@earlybell/domain/contract/imports';
+import { schoolIdentity } from '@earlybell/domain/contract/schools';
+import type { School } from '@earlybell/domain/contract/shapes';
+import { parseDegrees, parsePosition, toPosition } from '@earlybell/domain/coordinates';
+import { milesBetween, type Position } from '@earlybell/domain/distance';
+import { findPlace } from '../../places/geocode';
+import { locateSchool } from '../../schools/locate-school';
+import { BadRow, checkRow, excerpt, withoutFiller, type FileFormat } from './file-format';
+
+export type SchoolRow = Omit<School, 'id'>;
+type Field = keyof typeof importFields.schools;
+
+const SAME_AREA_MILES = 100;
+// Open-data portals write an address and its "(lat, lng)" in one cell.
+const CLOSING_COORDINATES = /\([-\d., ]+,[-\d. ]+\)$/;
+
+/** Where the school stands comes first, and where its post goes comes last. */
+const addressPart = (part: string): RegExp[] => [
+  new RegExp(`^(school)?(phys|physical|site|situs|loc|location|l)(street|address)?(${part})$`),
+  new RegExp(
+    `^(school|sch|campus|facility|building|bldg|primary|full)?(street|address|addr)?(${part})$`,
+  ),
+  new RegExp(`^(school)?(mail|mailing|m)(street|address)?(${part})$`),
+];
+
+const axis = (word: string, letter: string): RegExp[] => [
+  new RegExp(`^(school|site|geo|gps|location)?(${word})(dd|deg|degrees|cod|wgs84|\\d*)$`),
+  new RegExp(`^(point|geo|gps|coord)?${letter}(coord|coordinate)?$`),
+];
+
+const holdsDegrees = (cell: string): boolean => Boolean(parseDegrees(cell));
+const holdsWords = (cell: string): boolean => /\p{Letter}/u.test(cell) && !parsePosition(cell);
+
+function positionIn(cell: string): Position | null {
+  const position = parsePosition(cell) ?? parsePosition(CLOSING_COORDINATES.exec(cell)?.[0] ?? '');
+  // Two whole numbers are more likely grades.
+  return position && Object.values(position).every(Number.isInteger) ? null : position;
+}
+
+/** A spreadsheet that takes a ZIP for a number turns 02128 into 2128, 2,128 or 2128.0. */
+function restoreZip(cell: string): string {
+  const [, zip, plusFour] = /^(\d{3,5})[- ]?(\d{4})?$/.exec(cell.replace(/,|\.0+$/g, '')) ?? [];
+  return zip ? zip.padStart(5, '0') + (plusFour ? `-${plusFour}` : '') : cell;
+}
+
+function readAddress(cell: (field: Field) => string): string {
+  const part = (field: Field): string =>
+    withoutFiller(cell(field).replace(CLOSING_COORDINATES, ''));
+  const join = (parts: string[], gap: string): string =>
+    parts
+      .map((text) => text.trim())
+      .filter(Boolean)
+      .join(gap);
+  const lines = `${part('houseNumber')} ${part('address')}\n${part('secondLine')}`;
+  const street = join(lines.split(/,? ?\n/), ', ');
+  const zip = restoreZip(part('zip'));
+  // Some lists give the whole address, and its parts again beside it.
+  if (zip && street.includes(` ${zip.slice(0, 5)}`)) return street;
+  const town = join([part('city'), part('state')], ', ');
+  const hasTown = street.toLowerCase().endsWith(`, ${town.toLowerCase()}`);
+  return hasTown ? join([street, zip], ' ') : join([street, join([town, zip], ' ')], ', ');
+}
+
+/** An American address with an eastern longitude has lost its minus sign, or has no degrees at all. */
+function nearItsAddress(position: Position, address: string): Position | null {
+  const place = position.lng > 0 && findPlace(address);
+  if (!place) return position;
+  const readings = [position, { ...position, lng: -position.lng }];
+  return readings.find((reading) => milesBetween(reading, place) < SAME_AREA_MILES) ?? null;
+}
+
+export const schoolFormat: FileFormat<Field, SchoolRow> = {
+  columnKinds: {
+    name: {
+      titles: [
+        /^(school|schl|sch)(name|nam|nm)$|^nameof(the)?school$/,
+        /^(name|schools?)$/,
+        /^(school)?(long|full|official|site|campus|facility|fac|location|loc|institution|inst|org|organization|entity)(name|nam|nm|n)$/,
+        /^(school|schl|sch).*(name|label)|^(short|building|bldg|common|display)(name|nm)$/,
+        /^(campus|site|facility|building|institution|label|title)$/,
+      ],
+      holds: holdsWords,
+    },
+    houseNumber: { titles: [/^(street|st|house|address|addr)(number|num|nbr|no)$/] },
+    address: {
+      titles: [
+        ...addressPart('(address|addres|addr|add|street|streetname)(line)?1?|addressfull'),
+        /^location1?$/,
+      ],
+      holds: holdsWords,
+    },
+    secondLine: { titles: [/^(street)?(address|addr|street)(line)?2$/] },
+    city: {
+      titles: addressPart('city|cityname|town|citytown|municipality|community|citystate(zip)?'),
+    },
+    state: { titles: addressPart('state|st|state(code|abbr|name)'), holds: holdsWords },
+    zip: { titles: addressPart('zip5?|zip(code|cd)|(zip)?post(al)?code|postal') },
+    lat: { titles: axis('lat|latitude', 'y'), holds: holdsDegrees },
+    lng: { titles: axis('lon|lng|long|longitude', 'x'), holds: holdsDegrees },
+    coordinates: {
+      titles: [/coord|geo|gps|location|point|position|shape|wkt|lat.*(lon|lng)|(lon|lng).*lat/],
+      holds: (cell) => positionIn(cell) !== null,
+    },
+  },
+
+  lacks({ name, address, city, zip }) {
+    if (name === undefined) return 'school’s name';
+    return (address ?? city ?? zip) === undefined ? 'address' : undefined;
+  },
+
+  readRow(cell) {
+    const { name, address } = checkRow(schoolIdentity, {
+      name: cell('name'),
+      address: readAddress(cell),
+    });
+    const given = toPosition(cell('lat'), cell('lng')) ?? positionIn(cell('coordinates'));
+    const exact = given && nearItsAddress(given, address);
+    if (!exact && !findPlace(address)) {
+      throw new BadRow(
+        `“${excerpt(address)}” could not be placed. Add its ZIP code, or its latitude and longitude in degrees.`,
+      );
+    }
+    return { name, address, ...locateSchool(address, exact) };
+  },
+
+  identity: {
+    name: 'name and address',
+    of: ({ name, address }) => `${name}\0${address}`.toLowerCase(),
+  },
+};
