@@ -2,16 +2,22 @@
 import type { Position } from './distance';
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
-const ANGLE = String.raw`[-+−]?${NUMBER}(?:°(?: ?${NUMBER}['′](?: ?${NUMBER}["″])?)?)?(?: ?[NSEW])?`;
+const ANGLE = String.raw`[-+−]?${NUMBER}(?:°(?: ?${NUMBER}['′](?: ?${NUMBER}["″'′]{1,2})?)?)?(?: ?[NSEW])?`;
 const ONE_ANGLE = new RegExp(`^${ANGLE}$`, 'i');
 const PAIR = new RegExp(String.raw`^[([]? ?(${ANGLE})(?: ?[,;] ?| )(${ANGLE}) ?[)\]]?$`, 'i');
 const WELL_KNOWN_TEXT = /POINT ?Z? ?\(+ ?(\S+) ([^\s)]+)/i;
 
 const singleSpaced = (text: string): string => text.trim().replace(/\s+/g, ' ');
 
+/** Undoes a spreadsheet's number formats: `(87.5)`, `87.5-` and `-8.75E+01`. */
+const plainNumber = (text: string): string =>
+  text
+    .replace(/^\(([\d.,]+)\)$|^([\d.,]+)-$/, '-$1$2')
+    .replace(/^-?[\d.]+e[-+]?\d+$/i, (scientific) => String(Number(scientific)));
+
 /** Reads `-87.5502`, `87,5502 W` or `87°33'00.7"W`. Null for what cannot be degrees. */
 export function parseDegrees(typed: string): number | null {
-  const text = singleSpaced(typed);
+  const text = plainNumber(singleSpaced(typed));
   if (!ONE_ANGLE.test(text)) return null;
   const parts = Array.from(text.match(/[\d.,]+/g) ?? [], (part) => Number(part.replace(',', '.')));
   const degrees = parts.reduce((sum, part, place) => sum + part / 60 ** place, 0);

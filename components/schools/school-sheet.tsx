@@ -23,13 +23,13 @@ const schoolForm = schoolIdentity.extend({
 
 type SchoolSheetProps = {
   visible: boolean;
-  /** The school to edit, read once: give the sheet a `key`. Without one, the sheet adds a school. */
+  /** The school to edit. Without one, the sheet adds a school. */
   school?: DispatchSchool;
   onClose: () => void;
   onSaved?: (school: DispatchSchool) => void;
 };
 
-export function SchoolSheet({ visible, school, onClose, onSaved }: SchoolSheetProps): ReactElement {
+function SchoolForm({ visible, school, onClose, onSaved }: SchoolSheetProps): ReactElement {
   const add = useAddSchool();
   const change = useChangeSchool();
   const form = useActionForm({
@@ -81,4 +81,9 @@ export function SchoolSheet({ visible, school, onClose, onSaved }: SchoolSheetPr
       {school && <RetireSchool school={school} onDone={onClose} />}
     </Sheet>
   );
+}
+
+/** What was typed outlives a stray tap outside the sheet, until the school itself changes. */
+export function SchoolSheet(props: SchoolSheetProps): ReactElement {
+  return <SchoolForm key={JSON.stringify(props.school)} {...props} />;
 }

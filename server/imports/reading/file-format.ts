@@ -21,8 +21,12 @@ export interface FileFormat<Field extends string, Item> {
 
 export class BadRow extends Error {}
 
-export function checkRow<Item>(schema: z.ZodType<Item>, values: unknown): Item {
-  const result = schema.safeParse(values);
+export function checkRow<Item>(schema: z.ZodType<Item>, cells: Record<string, string>): Item {
+  const onOneLine = Object.entries(cells).map(([field, cell]) => [
+    field,
+    cell.replace(/\s+/g, ' '),
+  ]);
+  const result = schema.safeParse(Object.fromEntries(onOneLine));
   if (result.success) return result.data;
   throw new BadRow(result.error.issues.map(({ message }) => message).join(' '));
 }

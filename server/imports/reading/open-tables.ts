@@ -36,8 +36,8 @@ const notATable = (): Refusal =>
 /** Drops what cannot be seen, and the `="00412"` or `'00412` with which exports protect a zero. */
 const tidy = (cell: string): string =>
   cell
-    .normalize()
-    .replace(/\p{Format}/gu, '')
+    .normalize('NFKC')
+    .replace(/(?!\p{Join_Control})\p{Format}/gu, '')
     .replace(/[^\S\n]+/g, ' ')
     .trim()
     .replace(/^="(.*)"$|^'(\d+)$/, '$1$2');

@@ -1,0 +1,107 @@
+import type { ImportKind } from '@earlybell/domain/contract/imports';
+import { formatCount } from '@earlybell/domain/format';
+import { Refusal } from '@earlybell/domain/refusal';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { OfflineBanner } from '@/components/offline/offline-banner';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { useToast } from '@/components/ui/toast';
+import { useFileImport } from '@/hooks/api/imports';
+import { pickSpreadsheet } from '@/utils/pick-spreadsheet';
+import { ColumnChoices } from './column-choices';
+import { ImportReceipt, PreviewCounts } from './import-counts';
+import { importGuides } from './import-guides';
+import { ImportIntro } from './import-intro';
+import { ImportProgress } from './import-progress';
+import { ProblemList } from './problem-list';
+
+const blamesTheFile = (error: Error): boolean => error instanceof Refusal && error.status < 500;
+
+/** Pick a file, look over the preview, confirm. */
+export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
+  const { send, underWay, answered, failed } = useFileImport(kind);
+  const toast = useToast();
+
+  const pick = (): Promise<void> =>
+    pickSpreadsheet().then(
+      (file) => file && send({ file, dryRun: true }),
+      (error: Error) => toast.error(error.message),
+    );
+
+  const frame = {
+    title: importGuides[kind].title,
+    back: `/dispatch/${kind}`,
+    narrow: true,
+    banner: failed ? (
+      <Banner
+        tone="danger"
+        message={failed.error.message}
+        action={
+          blamesTheFile(failed.error)
+            ? undefined
+            : { label: 'Retry', onPress: () => send(failed.attempt) }
+        }
+      />
+    ) : (
+      <OfflineBanner />
+    ),
+  } as const;
+  const progress = underWay && <ImportProgress attempt={underWay} />;
+
+  if (!answered || underWay?.dryRun === false) {
+    return <Screen {...frame}>{progress ?? <ImportIntro kind={kind} onPick={pick} />}</Screen>;
+  }
+
+  const { file, report, dryRun } = answered;
+  if (!dryRun) {
+    return (
+      <Screen
+        {...frame}
+        footer={<Button label="Done" onPress={() => router.dismissTo(frame.back)} />}
+      >
+        <ImportReceipt report={report} fileName={file.name} />
+      </Screen>
+    );
+  }
+
+  const changes = report.added + report.updated;
+  return (
+    <Screen
+      {...frame}
+      hero={<PreviewCounts report={report} />}
+      footer={
+        <Button
+          label={changes > 0 ? `Import ${formatCount(changes, 'row')}` : 'Nothing to import'}
+          disabled={changes === 0}
+          busy={underWay !== undefined}
+          onPress={() => send({ file, columns: report.columns, dryRun: false })}
+        />
+      }
+    >
+      {progress ?? (
+        <RowGroup>
+          <ListRow
+            icon="document-text-outline"
+            title={file.name}
+            subtitle="Nothing is saved yet"
+            trailing={<Button variant="link" label="Replace" onPress={pick} />}
+          />
+        </RowGroup>
+      )}
+      {report.warnings.map((warning) => (
+        <Banner key={warning} tone="warning" message={warning} />
+      ))}
+      <ProblemList problems={report.problems} />
+      <ColumnChoices
+        kind={kind}
+        headings={report.headings}
+        columns={underWay?.columns ?? report.columns}
+        onChange={(columns) => send({ file, columns, dryRun: true })}
+      />
+    </Screen>
+  );
+}
