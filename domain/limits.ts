@@ -11,3 +11,5 @@ export const limits = {
   daysBack: 90,
   daysInPosting: 200,
 } as const;
+
+export const FILE_TOO_LARGE = `A file can be ${limits.fileBytes / 2 ** 20} MB at most.`;

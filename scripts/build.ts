@@ -2,7 +2,8 @@ import { build } from 'esbuild';
 import { runExpo } from './expo';
 
 await build({
-  entryPoints: ['server/main.ts', 'server/add-dispatcher.ts'],
+  entryPoints: ['server/main.ts', 'server/add-dispatcher.ts', 'server/imports/file-reader.ts'],
+  entryNames: '[name]',
   outdir: 'dist/server',
   outExtension: { '.js': '.mjs' },
   bundle: true,

@@ -1,5 +1,5 @@
 import type { Failure } from '@earlybell/domain/contract/shapes';
-import { limits } from '@earlybell/domain/limits';
+import { FILE_TOO_LARGE, limits } from '@earlybell/domain/limits';
 import { Refusal } from '@earlybell/domain/refusal';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
@@ -18,7 +18,7 @@ function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   const { data: unreadable } = unreadableRequest.safeParse(error);
   if (unreadable?.limit === limits.fileBytes) {
-    return new Refusal(413, 'too_large', `A file can be ${limits.fileBytes / 2 ** 20} MB at most.`);
+    return new Refusal(413, 'too_large', FILE_TOO_LARGE);
   }
   if (unreadable?.status === 413) {
     return new Refusal(413, 'too_large', `A body can be ${limits.jsonBytes / 2 ** 10} KB at most.`);
