@@ -13,7 +13,7 @@ export interface PushContent {
 const channel = z.enum(channels);
 
 const loggedAlert = z.object({
-  id: z.string(),
+  id: z.number(),
   /** The roster's ID. */
   employeeId: z.string(),
   channel,
@@ -26,7 +26,7 @@ const outcome = z.enum(['sent', 'waiting', 'failed']);
 export type Outcome = z.output<typeof outcome>;
 
 const notice = z.object({
-  id: z.string(),
+  id: z.number(),
   kind: z.enum(noticeKinds),
   person: employee.pick({ firstName: true, lastName: true }),
   channel,

@@ -1,8 +1,9 @@
 import type { AlertSummary, LoggedAlert, Outcome } from '@earlybell/domain/contract/alerts';
-import { id, instant, type PageQuery } from '@earlybell/domain/contract/fields';
+import type { PageQuery } from '@earlybell/domain/contract/fields';
 import type { NoticeKind, Page } from '@earlybell/domain/contract/shapes';
 import { notFound } from '@earlybell/domain/refusal';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Context } from '../context';
 import { keyset } from '../db/keyset';
 import { employees, jobs, messages, schools } from '../db/schema';
@@ -10,8 +11,7 @@ import { atItsSchool } from '../jobs/job-rows';
 import { alertOfJob, messageOutcome, noticeOfJob, peopleAlerted } from './message-facts';
 
 const oldestFirst = keyset<LoggedAlert>([
-  { by: messages.at, of: (alert) => alert.at, schema: instant },
-  { by: messages.id, of: (alert) => alert.id, schema: id },
+  { by: messages.id, of: (alert) => alert.id, schema: z.int() },
 ]);
 
 export async function listAlerts(
@@ -75,7 +75,7 @@ export async function summarizeAlerts({ db }: Context, jobId: string): Promise<A
     .innerJoin(messages, noticeOfJob)
     .innerJoin(employees, eq(employees.id, messages.personId))
     .where(thisJob)
-    .orderBy(messages.at, messages.kind, messages.channel);
+    .orderBy(messages.id);
 
   return { ...job, channels, notices };
 }

@@ -22,7 +22,7 @@ export interface Line {
 }
 
 export interface Claim {
-  id: string;
+  id: number;
   jobId: string;
 }
 
@@ -54,7 +54,7 @@ const claimStatement = prepared((db) => {
 export const claimNext = ({ db, clock }: Context, line: Line): Promise<Claim[]> =>
   claimStatement(db).execute({ ...line, now: clock.now() });
 
-export async function markSent({ db, clock }: Context, ids: string[]): Promise<void> {
+export async function markSent({ db, clock }: Context, ids: number[]): Promise<void> {
   if (ids.length === 0) return;
   await db
     .update(messages)
@@ -77,7 +77,7 @@ async function failClaims({ db, clock }: Context, which: SQL): Promise<number> {
   return rowCount ?? 0;
 }
 
-export async function markFailed(context: Context, ids: string[]): Promise<void> {
+export async function markFailed(context: Context, ids: number[]): Promise<void> {
   if (ids.length > 0) await failClaims(context, isAnyOf(messages.id, ids));
 }
 

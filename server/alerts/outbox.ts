@@ -24,8 +24,8 @@ async function sendClaimed(context: Context, courier: Courier, claims: Claim[]):
     context,
     claims.map(({ id }) => id),
   );
-  const sent: string[] = [];
-  const failed: string[] = [];
+  const sent: number[] = [];
+  const failed: number[] = [];
   await Promise.all(
     outgoing.map(async (message) =>
       ((await deliver(context, courier, message)) ? sent : failed).push(message.messageId),

@@ -11,7 +11,7 @@ import { takesAlertsBy, takesNoticesBy, theirPushTokens } from './reachable';
 import type { News } from './wording/news';
 
 export interface Outgoing extends News {
-  messageId: string;
+  messageId: number;
   channel: Channel;
   email: string;
   phone: string;
@@ -66,5 +66,5 @@ const outgoingStatement = prepared((db) => {
 });
 
 /** What to say and where to send it, as things stand now. Leaves out what no longer applies. */
-export const readOutgoing = ({ db, clock }: Context, ids: string[]): Promise<Outgoing[]> =>
+export const readOutgoing = ({ db, clock }: Context, ids: number[]): Promise<Outgoing[]> =>
   outgoingStatement(db).execute({ ids, now: clock.now() });

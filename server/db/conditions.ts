@@ -1,7 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 /** Like `inArray`, but as one parameter, so the list may be of any length. */
-export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
+export const isAnyOf = (column: SQLWrapper, values: readonly (string | number)[]): SQL =>
   sql`${column} = any(${sql.param(values)})`;
 
 /** Like `and`, for a list that is never empty. */

@@ -1,6 +1,7 @@
 import { channels, noticeKinds } from '@earlybell/domain/contract/shapes';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   date,
   doublePrecision,
   index,
@@ -11,28 +12,25 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { employees } from './employees';
-import { jobs } from './jobs';
 
 export const channel = pgEnum('channel', channels);
 export const messageKind = pgEnum('message_kind', ['job_alert', ...noticeKinds]);
 export const messageStatus = pgEnum('message_status', ['pending', 'claimed', 'sent', 'failed']);
 
-/** The outbox. Its settled job alerts are the alert log. */
+/**
+ * The outbox. Its settled job alerts are the alert log. It has no foreign keys: jobs and employees
+ * are never deleted, and checking would make each Publish lock every employee that it alerts.
+ */
 export const messages = pgTable(
   'messages',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     kind: messageKind().notNull(),
     /** For a job alert, the posting's id. For a notice, the first day that it is about. */
-    jobId: uuid()
-      .notNull()
-      .references(() => jobs.id),
+    jobId: uuid().notNull(),
     /** Every day of the posting that a notice is about. */
     dates: date().array(),
-    personId: uuid()
-      .notNull()
-      .references(() => employees.id),
+    personId: uuid().notNull(),
     channel: channel().notNull(),
     status: messageStatus().notNull().default('pending'),
     /** When it took its present status. */
