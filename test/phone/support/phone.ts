@@ -65,9 +65,10 @@ export const setAppState = (state: AppStateStatus) =>
 
 type Role = Parameters<typeof screen.findByRole>[0];
 
+/** Of several controls with one name, it taps the last, which is the one in an open dialog. */
 export async function tap(name: string | RegExp, role: Role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(controls.at(-1)!));
 }
 
 export async function fillIn(values: Record<string, string>) {

@@ -1,0 +1,65 @@
+import {
+  addDays,
+  datesBetween,
+  weekdayOf,
+  type CalendarDate,
+} from '@earlybell/domain/calendar-date';
+import { availabilityRoutes } from '@earlybell/domain/contract/availability';
+import { dispatchRoutes } from '@earlybell/domain/contract/dispatch';
+import { offerRoutes } from '@earlybell/domain/contract/offers';
+import { payrollRoutes } from '@earlybell/domain/contract/payroll';
+import { dispatcher, substitutes } from './people';
+import { sampleId } from './sample-id';
+import { townTime } from './schools';
+import { step, type Step } from './steps';
+import { isAnaAway, jobsStarting, type SampleJob } from './timetable';
+import { DAYS_TO_APPROVE, workDay } from './work-day';
+
+const DAYS_BACK = 14;
+const DAYS_AHEAD = 21;
+const SUNDAY = 7;
+
+function booking({ school, postedOn, taker, takenOn, mishap, ...job }: SampleJob): Step[] {
+  const { id: schoolId, startTime, endTime } = school;
+  const params = { id: job.id };
+  const body = { ...job, schoolId, startTime, endTime };
+  const booked = [
+    step(townTime(postedOn, '14:20'), dispatcher, dispatchRoutes.post, { body }),
+    step(townTime(takenOn, '07:05'), taker, offerRoutes.accept, { params }),
+  ];
+  const cancellation = step(
+    townTime(addDays(job.date, -1), '16:10'),
+    dispatcher,
+    dispatchRoutes.cancel,
+    {
+      params,
+      body: { reason: 'The teacher is back sooner than expected.' },
+    },
+  );
+  return mishap === 'cancelled' ? [...booked, cancellation] : booked;
+}
+
+const markAway = (date: CalendarDate): Step =>
+  step(townTime(addDays(date, -DAYS_AHEAD), '19:00'), substitutes.ana, availabilityRoutes.mark, {
+    params: { date },
+  });
+
+const closePayPeriod = (endDate: CalendarDate): Step =>
+  step(townTime(addDays(endDate, DAYS_TO_APPROVE), '10:00'), dispatcher, payrollRoutes.close, {
+    body: { id: sampleId(`${endDate} pay period`), endDate },
+  });
+
+/** All that happens to the dates around today, in order. On `ownDates` the developer punches for Ana. */
+export function timeline(today: CalendarDate, ownDates: CalendarDate[]): Step[] {
+  const dates = datesBetween(addDays(today, -DAYS_BACK), addDays(today, DAYS_AHEAD));
+  const work = (job: SampleJob): Step[] =>
+    [job.date, ...job.moreDates]
+      .filter((date) => job.taker !== substitutes.ana || !ownDates.includes(date))
+      .flatMap((date) => workDay(job, date));
+
+  return [
+    ...dates.flatMap(jobsStarting).flatMap((job) => [...booking(job), ...work(job)]),
+    ...dates.filter(isAnaAway).map(markAway),
+    ...dates.filter((date) => weekdayOf(date) === SUNDAY).map(closePayPeriod),
+  ].sort((a, b) => a.at.localeCompare(b.at));
+}
