@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 
-interface StoredValue<Value> {
+export interface StoredValue<Value> {
   read(): Promise<Value | null>;
   write(value: Value): Promise<void>;
   erase(): Promise<void>;

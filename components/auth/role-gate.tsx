@@ -1,20 +1,39 @@
 import type { Role } from '@earlybell/domain/contract/shapes';
-import { Redirect, usePathname } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { Redirect, usePathname, useSegments } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { homeScreens } from '@/constants/home-screens';
+import { useFreshProfile } from '@/hooks/api/accounts';
 import { store, useStoreState } from '@/store';
 import { headedFor } from '@/store/slices/session';
+import { AppLock } from './app-lock';
 
-/** Admits one role. Someone who arrives signed out comes back to the same screen after Sign In. */
-export function RoleGate({ admits, children }: { admits: Role; children: ReactNode }): ReactNode {
-  const role = useStoreState((state) => state.session.current?.employee.role);
+function Admitted({ children }: { children: ReactNode }): ReactElement {
+  useFreshProfile();
+  return <AppLock>{children}</AppLock>;
+}
+
+function SignInAndReturn(): ReactElement {
   const pathname = usePathname();
-  const [turnedAwayFrom] = useState(role ? null : pathname);
-
+  const redirected = useSegments()[0] === '(auth)';
   useEffect(() => {
-    if (turnedAwayFrom) store.dispatch(headedFor(turnedAwayFrom));
-  }, [turnedAwayFrom]);
+    if (!redirected) store.dispatch(headedFor(pathname));
+  }, [redirected, pathname]);
+  return <Redirect href="/sign-in" />;
+}
 
-  if (role === admits) return children;
-  return <Redirect href={role ? homeScreens[role] : '/sign-in'} />;
+/** Admits one role. After Sign In, only someone who chose to sign out starts again from home. */
+export function RoleGate({
+  admits,
+  children,
+}: {
+  admits: Role;
+  children: ReactNode;
+}): ReactElement {
+  const role = useStoreState((state) => state.session.current?.employee.role);
+  const expired = useStoreState((state) => state.session.ending === 'expired');
+  const [arrivedSignedOut] = useState(!role);
+
+  if (role === admits) return <Admitted>{children}</Admitted>;
+  if (role) return <Redirect href={homeScreens[role]} />;
+  return arrivedSignedOut || expired ? <SignInAndReturn /> : <Redirect href="/sign-in" />;
 }

@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { watchConnectivity } from '@/hooks/api/connectivity';
 import { restoreSession } from '@/hooks/auth/session';
+import { followUpSignOuts } from '@/hooks/auth/sign-out';
 import { useAppFonts } from '@/hooks/device/use-app-fonts';
 import { useStoreState } from '@/store';
 
@@ -13,6 +14,7 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
   const ready = useAppFonts() && restored;
 
   useEffect(() => watchConnectivity(), []);
+  useEffect(() => followUpSignOuts(), []);
   useEffect(() => void restoreSession(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();

@@ -1,9 +1,11 @@
 import type { Answer, Route, RouteInput } from '@earlybell/domain/contract/route';
 import { csvFile, failure } from '@earlybell/domain/contract/shapes';
 import { Refusal } from '@earlybell/domain/refusal';
+import { onlineManager } from '@tanstack/react-query';
 import { SERVER_URL } from '@/constants/server';
 import { closeSession } from '@/hooks/auth/session';
 import { store } from '@/store';
+import { reportFailedCall } from '@/utils/crash-reports';
 import { doubtConnection, serverAnswered } from './connectivity';
 
 const TIMEOUT_MS = 15_000;
@@ -82,20 +84,29 @@ async function exchange(route: Route, input: AnyInput, token?: string): Promise<
 }
 
 /** Calls one route of the contract. It fails with a `Refusal` or `Unreachable`, and nothing else. */
-export function callApi<R extends Route>(route: R, input: RouteInput<R>): Promise<Answer<R>>;
-export async function callApi(route: Route, input: AnyInput): Promise<unknown> {
-  const token = route.access === 'anyone' ? undefined : currentToken();
+export function callApi<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  token?: string,
+): Promise<Answer<R>>;
+export async function callApi(
+  route: Route,
+  input: AnyInput,
+  token = route.access === 'anyone' ? undefined : currentToken(),
+): Promise<unknown> {
   try {
     const answer = await exchange(route, input, token);
     serverAnswered();
     return answer;
   } catch (error) {
     if (!(error instanceof Refusal)) {
+      if (onlineManager.isOnline()) reportFailedCall(route, 'no answer');
       doubtConnection();
       throw new Unreachable(error);
     }
+    if (error.status >= 500) reportFailedCall(route, `${error.status} ${error.code}`);
     // A slow answer to the last person's call must not sign the next one out.
-    if (error.status === 401 && token && token === currentToken()) await closeSession();
+    if (error.status === 401 && token && token === currentToken()) await closeSession('expired');
     throw error;
   }
 }

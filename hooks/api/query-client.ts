@@ -1,12 +1,16 @@
 import { Refusal } from '@earlybell/domain/refusal';
 import { QueryClient } from '@tanstack/react-query';
 
+/** A 5xx or a lost call may go better next time. Any other refusal will not. */
+export const worthRetrying = (error: unknown): boolean =>
+  !(error instanceof Refusal && error.status < 500);
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       // Unused queries are the offline copy, and a timer as long as its life would overflow.
       gcTime: Infinity,
-      retry: (failures, error) => failures < 1 && !(error instanceof Refusal && error.status < 500),
+      retry: (failures, error) => failures < 1 && worthRetrying(error),
     },
     // An action fails at once when offline, and is never replayed behind its user's back.
     mutations: { networkMode: 'always' },

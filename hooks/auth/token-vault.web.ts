@@ -1,8 +1,12 @@
-// A browser has no secure store.
-const KEY = 'earlybell.token';
+import type { StoredValue } from '@/utils/stored-value';
 
-export const tokenVault = {
-  read: async (): Promise<string | null> => localStorage.getItem(KEY),
-  write: async (token: string): Promise<void> => localStorage.setItem(KEY, token),
-  erase: async (): Promise<void> => localStorage.removeItem(KEY),
-};
+// A browser has no secure store.
+const vault = (key: string): StoredValue<string> => ({
+  read: async () => localStorage.getItem(key),
+  write: async (token) => localStorage.setItem(key, token),
+  erase: async () => localStorage.removeItem(key),
+});
+
+export const tokenVault = vault('earlybell.token');
+
+export const retiredTokenVault = vault('earlybell.retired-token');
