@@ -1,6 +1,6 @@
 import { employee, type Employee } from '@earlybell/domain/contract/shapes';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter, type RenderRouterOptions } from 'expo-router/testing-library';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
 import { wipeCachedCopy } from '@/hooks/api/cached-copy';
@@ -28,7 +28,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await wipeCachedCopy();
   onlineManager.setOnline(true);
 });
@@ -39,7 +39,7 @@ export async function openApp(
   account?: Employee & { token: string },
   options?: RenderRouterOptions,
 ) {
-  cleanup();
+  await cleanupAsync();
   store.replaceReducer(() => stateAtLaunch);
   store.replaceReducer(rootReducer);
   if (account) {
