@@ -1,5 +1,5 @@
 import type { Role } from '@earlybell/domain/contract/shapes';
-import { Redirect, usePathname, useSegments } from 'expo-router';
+import { Redirect, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { homeScreens } from '@/constants/home-screens';
 import { useFreshProfile } from '@/hooks/api/accounts';
@@ -13,11 +13,9 @@ function Admitted({ children }: { children: ReactNode }): ReactElement {
 }
 
 function SignInAndReturn(): ReactElement {
-  const pathname = usePathname();
-  const redirected = useSegments()[0] === '(auth)';
-  useEffect(() => {
-    if (!redirected) store.dispatch(headedFor(pathname));
-  }, [redirected, pathname]);
+  // Read once: with its screens unmounted, the path is gone by the next render.
+  const [wanted] = useState(usePathname());
+  useEffect(() => void store.dispatch(headedFor(wanted)), [wanted]);
   return <Redirect href="/sign-in" />;
 }
 
