@@ -23,9 +23,15 @@ jest.mock('react-native-maps', () => ({
 }));
 // Left alone, jest-expo passes for Expo Go and not for a store build.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => crypto.randomUUID(),
+  digestStringAsync: async () => 'digest',
+  CryptoDigestAlgorithm: {},
+}));
 jest.mock('expo-location');
 jest.mock('expo-secure-store', () => ({
+  getItem: (key: string) => mockKeychain.get(key) ?? null,
+  setItem: (key: string, value: string) => void mockKeychain.set(key, value),
   getItemAsync: async (key: string) => mockKeychain.get(key) ?? null,
   setItemAsync: async (key: string, value: string) => void mockKeychain.set(key, value),
   deleteItemAsync: async (key: string) => void mockKeychain.delete(key),
