@@ -1,7 +1,7 @@
 import type { Assignment } from '@earlybell/domain/contract/shapes';
 import { isPunchedIn } from '@earlybell/domain/hours';
 import type { Instant } from '@earlybell/domain/instant';
-import { isUpcoming, punchInOpensAt } from '@earlybell/domain/punches';
+import { isUpcoming } from '@earlybell/domain/punches';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContactDispatchButton } from '@/components/contact/contact-dispatch-button';
@@ -10,7 +10,6 @@ import { RideButton } from '@/components/travel/ride-button';
 import { Banner } from '@/components/ui/banner';
 import { NoteCard } from '@/components/ui/note-card';
 import { HoursCard } from './hours-card';
-import { HoursWrong } from './hours-wrong';
 
 type AssignmentDetailsProps = { assignment: Assignment; now: Instant };
 
@@ -35,9 +34,8 @@ export function AssignmentDetails({ assignment, now }: AssignmentDetailsProps): 
           message="If you left earlier, tap “Hours wrong?” and tell dispatch when."
         />
       )}
-      <HoursCard assignment={assignment} />
+      <HoursCard assignment={assignment} now={now} />
       <NoteCard label="Why dispatch edited your hours" note={timesheet.editReason} />
-      {now >= punchInOpensAt(job) && <HoursWrong assignment={assignment} />}
       <NoteCard label="Notes from dispatch" note={job.notes} />
       <View className="flex-row flex-wrap gap-2.5">
         {upcoming && !cancelled && (

@@ -1,4 +1,6 @@
 import type { Assignment } from '@earlybell/domain/contract/shapes';
+import type { Instant } from '@earlybell/domain/instant';
+import { punchInOpensAt } from '@earlybell/domain/punches';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HoursStrip } from '@/components/hours/hours-strip';
@@ -7,8 +9,11 @@ import { RowGroup } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
 import { useOnline } from '@/hooks/device/use-online';
 import { useQueuedPunches } from '@/hooks/punches/use-queued-punches';
+import { HoursWrong } from './hours-wrong';
 
-export function HoursCard({ assignment }: { assignment: Assignment }): ReactElement {
+type HoursCardProps = { assignment: Assignment; now: Instant };
+
+export function HoursCard({ assignment, now }: HoursCardProps): ReactElement {
   const { job, punches, timesheet } = assignment;
   const queuedIds = useQueuedPunches().map(({ punch }) => punch.id);
   const sent = { trailing: <Pill label="Sent" tone="success" /> };
@@ -18,7 +23,7 @@ export function HoursCard({ assignment }: { assignment: Assignment }): ReactElem
   };
   return (
     <RowGroup>
-      <View className="py-3">
+      <View role="status" className="py-3">
         <HoursStrip job={job} punches={punches} flags={timesheet.flags} />
       </View>
       {punches.map((punch) => (
@@ -29,6 +34,7 @@ export function HoursCard({ assignment }: { assignment: Assignment }): ReactElem
           {...(punch.source === 'device' && (queuedIds.includes(punch.id) ? queued : sent))}
         />
       ))}
+      {now >= punchInOpensAt(job) && <HoursWrong assignment={assignment} />}
     </RowGroup>
   );
 }

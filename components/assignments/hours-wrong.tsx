@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
+import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useDisputeHours } from '@/hooks/api/assignments';
@@ -28,21 +29,12 @@ export function HoursWrong({
 
   return (
     <>
-      {timesheet.disputeNote === null ? (
-        <Button
-          label="Hours wrong?"
-          variant="link"
-          className="-my-2 self-end px-1"
-          onPress={() => setOpen(true)}
-        />
-      ) : (
-        <Banner
-          icon="chatbubble-outline"
-          lead="Dispatch has your note:"
-          message={timesheet.disputeNote}
-          action={{ label: 'Edit', onPress: () => setOpen(true) }}
-        />
-      )}
+      <ListRow
+        icon="chatbubble-outline"
+        title={timesheet.disputeNote === null ? 'Hours wrong?' : 'Dispatch has your note'}
+        subtitle={timesheet.disputeNote ?? undefined}
+        onPress={() => setOpen(true)}
+      />
       <Sheet
         visible={open}
         title="Hours wrong?"

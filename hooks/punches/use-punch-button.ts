@@ -1,6 +1,6 @@
 import type { Job, Punch } from '@earlybell/domain/contract/shapes';
 import { useEffect, useRef, useState } from 'react';
-import { useToast } from '@/components/ui/toast';
+import { AccessibilityInfo } from 'react-native';
 import { useMe } from '@/hooks/auth/use-me';
 import { hapticSuccess } from '@/utils/haptics';
 import { makePunch } from './punch-queue';
@@ -15,7 +15,6 @@ interface PunchButton {
 
 export function usePunchButton(job: Job): PunchButton {
   const me = useMe();
-  const toast = useToast();
   const [resting, setResting] = useState(false);
   // A second tap can come before the screen has drawn the first.
   const tapped = useRef(false);
@@ -35,7 +34,7 @@ export function usePunchButton(job: Job): PunchButton {
     setResting(true);
     await makePunch(me.id, job, type);
     hapticSuccess();
-    toast.show(`You punched ${type}.`);
+    AccessibilityInfo.announceForAccessibility(`Punched ${type}`);
   }
 
   return { resting, punch };
