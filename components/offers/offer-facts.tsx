@@ -8,10 +8,9 @@ import { View } from 'react-native';
 import { ContactDispatchButton } from '@/components/contact/contact-dispatch-button';
 import { DirectionsButton } from '@/components/travel/directions-button';
 import { SchoolMapCard } from '@/components/travel/school-map-card';
-import { Card } from '@/components/ui/card';
 import { DetailList } from '@/components/ui/detail-row';
+import { NoteCard } from '@/components/ui/note-card';
 import { SectionLabel } from '@/components/ui/section-label';
-import { Text } from '@/components/ui/text';
 import { formatJobTimes, withZone } from '@/utils/job-text';
 import { HideSchoolButton } from './hide-school-button';
 
@@ -41,12 +40,7 @@ export function OfferFacts({ offer }: { offer: Offer }): ReactElement {
           { label: 'Punch in from', value: withZone(punchInFrom, offer) },
         ]}
       />
-      {notes ? (
-        <Card className="gap-1.5">
-          <SectionLabel>Notes from dispatch</SectionLabel>
-          <Text>{notes}</Text>
-        </Card>
-      ) : null}
+      <NoteCard label="Notes from dispatch" note={notes} />
       {days.length > 1 && <EachDay offer={offer} />}
       <View className="flex-row flex-wrap gap-2.5">
         <DirectionsButton school={school} />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CancellationBanners } from '@/components/assignments/cancellation-banners';
 import { NextAssignmentHero } from '@/components/assignments/next-assignment-hero';
+import { PunchTroubles } from '@/components/assignments/punch-troubles';
 import { FilterBar } from '@/components/offers/filter-bar';
 import { HiddenJobs } from '@/components/offers/hidden-jobs';
 import { NoOffers } from '@/components/offers/no-offers';
@@ -50,6 +51,7 @@ export default function JobsScreen(): ReactElement {
       banner={
         <>
           <OfflineBanner updatedAt={offers.dataUpdatedAt} />
+          <PunchTroubles />
           <CancellationBanners />
         </>
       }
