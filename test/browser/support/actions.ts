@@ -23,3 +23,8 @@ export const field = (scope: Scope, label: string) =>
 export async function fillIn(scope: Scope, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) await field(scope, label).fill(value);
 }
+
+export async function signIn(page: Page, { email, password }: { email: string; password: string }) {
+  await fillIn(page, { Email: email, Password: password });
+  await field(page, 'Password').press('Enter');
+}
