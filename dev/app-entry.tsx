@@ -4,13 +4,14 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SERVER_URL } from '@/constants/server';
 import { PushGatewayContext } from '@/hooks/push/push-gateway';
 import { localGateway } from './push/local-gateway';
 
 const routes = require.context('../app');
 
-const relayUrl = process.env.EXPO_PUBLIC_PUSH_RELAY_URL;
-const gateway = relayUrl ? localGateway(relayUrl) : null;
+// The dev runner puts the relay on the server's own origin.
+const gateway = localGateway(SERVER_URL || location.origin);
 
 function DevApp(): ReactElement {
   return (

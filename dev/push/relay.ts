@@ -5,9 +5,6 @@ import { Server } from 'socket.io';
 import type { Push, PushSender } from '../../server/senders/senders';
 
 interface RelayOptions {
-  port?: number;
-  /** Loopback, unless a phone on the network is to reach it. */
-  host?: string;
   /** Sees every push, whether or not its phone is connected. */
   onPush?: (push: Push) => void;
 }
@@ -15,21 +12,16 @@ interface RelayOptions {
 export interface PushRelay {
   /** For the server's context, as `push`. */
   sender: PushSender;
-  /** The dev app finds the relay through `EXPO_PUBLIC_PUSH_RELAY_URL=http://<host>:<port>`. */
   port: number;
   stop(): Promise<void>;
 }
 
 /** Stands in for a push service: carries each push to the open app that registered its token. */
-export async function startPushRelay({
-  port = 0,
-  host = '127.0.0.1',
-  onPush,
-}: RelayOptions = {}): Promise<PushRelay> {
+export async function startPushRelay({ onPush }: RelayOptions = {}): Promise<PushRelay> {
   const http = createServer();
   const relay = new Server(http, { transports: ['websocket'], serveClient: false });
   relay.on('connection', (phone) => void phone.join(String(phone.handshake.auth.token)));
-  await once(http.listen(port, host), 'listening');
+  await once(http.listen(0, '127.0.0.1'), 'listening');
 
   return {
     sender: {

@@ -1,20 +1,24 @@
 // Development, tests and benchmarks make databases beside the one in DATABASE_URL, never using it.
 import { config } from 'dotenv';
 import pg from 'pg';
+import { readDatabaseUrl } from '../../server/settings';
 
 config({ quiet: true });
 
-const BASE_URL = process.env.DATABASE_URL || 'postgres://postgres@127.0.0.1:5432/earlybell';
+const DEFAULT_URL = 'postgres://postgres@127.0.0.1:5432/earlybell';
+
+const baseUrl = (): string =>
+  readDatabaseUrl({ DATABASE_URL: process.env.DATABASE_URL || DEFAULT_URL });
 
 const nameOf = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
 
 function withName(name: string): string {
-  const url = new URL(BASE_URL);
+  const url = new URL(baseUrl());
   url.pathname = name;
   return url.href;
 }
 
-export const databaseUrl = (suffix: string): string => withName(`${nameOf(BASE_URL)}_${suffix}`);
+export const databaseUrl = (suffix: string): string => withName(`${nameOf(baseUrl())}_${suffix}`);
 
 async function administer(statement: string, values: string[] = []): Promise<pg.QueryResult> {
   const client = new pg.Client(withName('postgres'));

@@ -4,27 +4,25 @@ import express, { type Router } from 'express';
 import { createProxyServer, proxyUpgrade } from 'httpxy';
 import { INBOX_PATH } from '../inbox/page';
 
+type Service = 'api' | 'push' | 'metro';
+
 interface FrontDoor {
   port: number;
   /** Left out, every address of this machine, so that a phone can reach it. */
   host?: string;
-  apiPort: number;
-  metroPort: number;
+  /** Ports on loopback. */
+  behind: Record<Service, number>;
   inbox: Router;
 }
 
-const SERVER_PATHS = /^\/(api|\.well-known)\//;
+function serviceAt(path: string): Service {
+  if (path.startsWith('/api/')) return 'api';
+  return path.startsWith('/socket.io/') ? 'push' : 'metro';
+}
 
 /** Puts the server and the app on one origin, as they are in production. */
-export async function openFrontDoor({
-  port,
-  host,
-  apiPort,
-  metroPort,
-  inbox,
-}: FrontDoor): Promise<void> {
-  const targetOf = (path = ''): string =>
-    `http://127.0.0.1:${SERVER_PATHS.test(path) ? apiPort : metroPort}`;
+export async function openFrontDoor({ port, host, behind, inbox }: FrontDoor): Promise<void> {
+  const targetOf = (path = ''): string => `http://127.0.0.1:${behind[serviceAt(path)]}`;
   const proxy = createProxyServer({ xfwd: true });
 
   const app = express()

@@ -43,7 +43,7 @@ async function main(): Promise<void> {
   const host = process.env.HOST || undefined;
   const inbox = createInbox();
   const mail = await startMailCatcher(inbox.addMail);
-  const push = await startPushRelay({ host: host ?? '0.0.0.0', onPush: inbox.addPush });
+  const push = await startPushRelay({ onPush: inbox.addPush });
   const { PORT: port, ...settings } = readSettings({
     DATABASE_URL: databaseUrl('dev'),
     PORT: process.env.PORT,
@@ -59,7 +59,8 @@ async function main(): Promise<void> {
   const apiPort = await getPort();
   const metroPort = await getPort({ port: USUAL_METRO_PORT, exclude: [port] });
   const welcome = welcomeTo(port, `exp://${lan}:${metroPort}`);
-  await openFrontDoor({ port, host, apiPort, metroPort, inbox: inbox.pages(welcome) });
+  const behind = { api: apiPort, push: push.port, metro: metroPort };
+  await openFrontDoor({ port, host, behind, inbox: inbox.pages(welcome) });
 
   if (process.argv.includes('--fresh')) await dropDatabase(settings.DATABASE_URL);
   await ensureDatabase(settings.DATABASE_URL);
@@ -74,10 +75,7 @@ async function main(): Promise<void> {
   );
   await Promise.all([
     topUpSampleData(context).then(async () => (server = await startServer(context))),
-    startMetro(metroPort, {
-      EXPO_PUBLIC_SERVER_URL: `http://${lan}:${port}`,
-      EXPO_PUBLIC_PUSH_RELAY_URL: `http://${lan}:${push.port}`,
-    }),
+    startMetro(metroPort, { EXPO_PUBLIC_SERVER_URL: `http://${lan}:${port}` }),
   ]);
   console.log(welcomeText(welcome));
 }
