@@ -23,20 +23,15 @@ function booking({ school, postedOn, taker, takenOn, mishap, ...job }: SampleJob
   const { id: schoolId, startTime, endTime } = school;
   const params = { id: job.id };
   const body = { ...job, schoolId, startTime, endTime };
-  const booked = [
-    step(townTime(postedOn, '14:20'), dispatcher, dispatchRoutes.post, { body }),
-    step(townTime(takenOn, '07:05'), taker, offerRoutes.accept, { params }),
-  ];
-  const cancellation = step(
-    townTime(addDays(job.date, -1), '16:10'),
-    dispatcher,
-    dispatchRoutes.cancel,
-    {
-      params,
-      body: { reason: 'The teacher is back sooner than expected.' },
-    },
-  );
-  return mishap === 'cancelled' ? [...booked, cancellation] : booked;
+  const post = step(townTime(postedOn, '14:20'), dispatcher, dispatchRoutes.post, { body });
+  if (mishap === 'unfilled') return [post];
+
+  const accept = step(townTime(takenOn, '07:05'), taker, offerRoutes.accept, { params });
+  if (mishap !== 'cancelled') return [post, accept];
+
+  const dayBefore = townTime(addDays(job.date, -1), '16:10');
+  const callOff = { params, body: { reason: 'The teacher is back sooner than expected.' } };
+  return [post, accept, step(dayBefore, dispatcher, dispatchRoutes.cancel, callOff)];
 }
 
 const markAway = (date: CalendarDate): Step =>

@@ -11,8 +11,12 @@ import { sampleSchools, type SampleSchool } from './schools';
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = [1, 2, 3, 4];
 export const FRIDAY = 5;
+const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+const ANA_WORKS = [MONDAY, WEDNESDAY];
+const POSTED_DAYS_AHEAD = 7;
 
-export type Mishap = 'no_punch_out' | 'off_site' | 'forgot_punch_in' | 'no_signal' | 'cancelled';
+export type Mishap =
+  'no_punch_out' | 'off_site' | 'forgot_punch_in' | 'no_signal' | 'cancelled' | 'unfilled';
 
 interface Slot {
   taker: keyof typeof substitutes;
@@ -21,22 +25,24 @@ interface Slot {
   schools: (keyof typeof sampleSchools)[];
   /** Left out, the job stays open until its own morning. */
   takenDaysAhead?: number;
+  /** On these weekdays it goes the morning after it is posted. */
+  goesFast?: number[];
   weekdays?: number[];
   mishaps?: Record<number, Mishap>;
 }
 
 // prettier-ignore
 const SLOTS: Slot[] = [
-  { taker: 'ana', subject: 'Science', schools: ['northside', 'mapleGrove', 'lakeview'], takenDaysAhead: 6, weekdays: [MONDAY, WEDNESDAY] },
-  // Open to Ana. A weekend programme keeps the board from being empty on any day.
-  { taker: 'devon', subject: 'Math', schools: ['lakeview', 'cedarHill', 'orchardGate'], weekdays: [1, 2, 3, 4, 5, 6, 7], mishaps: { [MONDAY]: 'no_punch_out' } },
-  { taker: 'priya', subject: 'Science', schools: ['juniperPark', 'northside'], mishaps: { [TUESDAY]: 'off_site' } },
-  { taker: 'grace', subject: 'Reading', schools: ['willowCreek', 'harborPoint', 'mapleGrove'], takenDaysAhead: 3, weekdays: [1, 2, 3, 4, 5, 6, 7], mishaps: { [WEDNESDAY]: 'forgot_punch_in' } },
+  { taker: 'ana', subject: 'Science', schools: ['northside', 'mapleGrove', 'lakeview'], goesFast: ANA_WORKS, weekdays: ANA_WORKS },
+  // Open to Ana. A weekend program keeps the board from being empty on any day.
+  { taker: 'devon', subject: 'Math', schools: ['lakeview', 'cedarHill', 'orchardGate'], goesFast: ANA_WORKS, weekdays: EVERY_DAY, mishaps: { [MONDAY]: 'no_punch_out' } },
+  { taker: 'priya', subject: 'Science', schools: ['juniperPark', 'northside'], goesFast: [MONDAY], mishaps: { [TUESDAY]: 'off_site' } },
+  { taker: 'grace', subject: 'Reading', schools: ['willowCreek', 'harborPoint', 'mapleGrove'], takenDaysAhead: 3, goesFast: ANA_WORKS, weekdays: EVERY_DAY, mishaps: { [WEDNESDAY]: 'forgot_punch_in' } },
   // Hidden from Ana: by subject, by distance, and by her hiding the school.
   { taker: 'tom', subject: 'History', schools: ['cedarHill', 'northside'], takenDaysAhead: 4, mishaps: { [THURSDAY]: 'no_signal' } },
   { taker: 'luis', subject: 'Music', schools: ['juniperPark', 'willowCreek'], takenDaysAhead: 2, weekdays: [TUESDAY, THURSDAY, FRIDAY], mishaps: { [FRIDAY]: 'cancelled' } },
-  { taker: 'hannah', subject: 'English', schools: ['harborPoint', 'lakeview'] },
-  { taker: 'wei', subject: 'Math', schools: ['stonebridge', 'prairieView', 'westfield'] },
+  { taker: 'hannah', subject: 'English', schools: ['harborPoint', 'lakeview'], mishaps: { [TUESDAY]: 'unfilled', [THURSDAY]: 'unfilled', [FRIDAY]: 'unfilled' } },
+  { taker: 'wei', subject: 'Math', schools: ['stonebridge', 'prairieView', 'westfield'], mishaps: { [MONDAY]: 'unfilled', [WEDNESDAY]: 'unfilled' } },
   { taker: 'samir', subject: 'Science', schools: ['foxRun'], weekdays: [MONDAY, WEDNESDAY] },
 ];
 
@@ -67,6 +73,8 @@ const dayNumber = (date: CalendarDate): number => daysBetween('2000-01-01', date
 function oneDayJob(date: CalendarDate, slot: Slot): SampleJob {
   const turn = dayNumber(date) + SLOTS.indexOf(slot);
   const school = sampleSchools[slot.schools[turn % slot.schools.length] ?? 'lakeview'];
+  const postedOn = addDays(date, -POSTED_DAYS_AHEAD);
+  const goesFast = slot.goesFast?.includes(weekdayOf(date));
   return {
     id: sampleId(`${date} ${slot.taker}`),
     school,
@@ -75,9 +83,9 @@ function oneDayJob(date: CalendarDate, slot: Slot): SampleJob {
     notes: NOTES[turn % NOTES.length],
     date,
     moreDates: [],
-    postedOn: addDays(date, -7),
+    postedOn,
     taker: substitutes[slot.taker],
-    takenOn: addDays(date, -(slot.takenDaysAhead ?? 0)),
+    takenOn: goesFast ? addDays(postedOn, 1) : addDays(date, -(slot.takenDaysAhead ?? 0)),
     mishap: slot.mishaps?.[weekdayOf(date)],
   };
 }

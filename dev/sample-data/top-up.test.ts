@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Assignment, Offer } from '@earlybell/domain/contract/shapes';
-import { addDays } from '@earlybell/domain/calendar-date';
+import { addDays, weekdayOf } from '@earlybell/domain/calendar-date';
 import { isInPunchWindow } from '@earlybell/domain/punches';
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test, vi } from 'vitest';
@@ -16,6 +16,7 @@ import {
   unregisteredEntry,
   type SamplePerson,
 } from './people';
+import { FRIDAY } from './timetable';
 import { topUpSampleData } from './top-up';
 
 const server = serverPerFile();
@@ -43,6 +44,11 @@ async function expectAnaHasThingsToTry() {
   const lengths = offers.filter((offer) => !offer.overlapDate).map((offer) => offer.days.length);
   expect(lengths, at).toEqual(expect.arrayContaining([1, 3]));
   expect(Object.values((await ana.get('/jobs/missing')).body.hiddenBy), at).not.toContain(0);
+
+  expect(
+    (await ana.get('/unavailable')).body.items.some((date: string) => weekdayOf(date) !== FRIDAY),
+    at,
+  ).toBe(true);
 
   const past: Assignment[] = (await ana.get('/assignments?when=past')).body.items;
   expect(

@@ -1,7 +1,7 @@
 import type { Instant } from '@earlybell/domain/instant';
 import { Refusal } from '@earlybell/domain/refusal';
 import { dateAt } from '@earlybell/domain/school-time';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../server/context';
 import type { Database } from '../../server/db/database';
 import { messages } from '../../server/db/schema';
@@ -17,6 +17,14 @@ async function readLastTopUp(db: Database): Promise<Instant | null> {
     sql`select max(at) as at from sample_top_ups`,
   );
   return rows[0]?.at ?? null;
+}
+
+/** A past step's messages would have gone out at the time. Sent now, they would bury the inbox. */
+async function countAsSent(db: Database, queuedAt: Instant): Promise<void> {
+  await db
+    .update(messages)
+    .set({ status: 'sent' })
+    .where(and(eq(messages.status, 'pending'), eq(messages.at, queuedAt)));
 }
 
 /**
@@ -37,11 +45,10 @@ export async function topUpSampleData(context: Context): Promise<Refusal[]> {
   if (!last) await foundAgency(context);
   const today = dateAt(now, TOWN.timeZone);
   for (const step of timeline(today, [today, dateAt(last ?? now, TOWN.timeZone)])) {
-    if ((!last || step.at > last) && step.at <= now) await play(step);
+    if ((last && step.at <= last) || step.at > now) continue;
+    await play(step);
+    await countAsSent(db, step.at);
   }
-  // These would have gone out at the time. Sending them all now would bury the inbox.
-  await db.update(messages).set({ status: 'sent' }).where(eq(messages.status, 'pending'));
-
   await play({ at: now, run: ensureShiftNow });
   await db.execute(sql`insert into sample_top_ups values (${now})`);
   return refusals;

@@ -3,6 +3,7 @@ import { addDays, type CalendarDate } from '@earlybell/domain/calendar-date';
 import { assignmentRoutes } from '@earlybell/domain/contract/assignments';
 import type { Punch } from '@earlybell/domain/contract/shapes';
 import { timesheetRoutes } from '@earlybell/domain/contract/timesheets';
+import { minutesOf } from '@earlybell/domain/hours';
 import { addMinutes, type Instant } from '@earlybell/domain/instant';
 import { notFound } from '@earlybell/domain/refusal';
 import { and, eq } from 'drizzle-orm';
@@ -13,7 +14,6 @@ import { sampleId } from './sample-id';
 import { townTime } from './schools';
 import { act, type Step } from './steps';
 import type { Mishap, SampleJob } from './timetable';
-import { minutesOf } from '@earlybell/domain/hours';
 
 export const DAYS_TO_APPROVE = 3;
 // Over a week, so that each kind of flag is always on show, and some miss their pay period.
@@ -25,7 +25,7 @@ const editReasons: Partial<Record<Mishap, string>> = {
 };
 
 export function workDay({ id, school, taker, mishap }: SampleJob, date: CalendarDate): Step[] {
-  const minutesSpare = Number.parseInt(sampleId(id + date), 16) % 12;
+  const minutesSpare = Number.parseInt(sampleId(id + date).slice(0, 4), 16) % 12;
   const pair = {
     in: addMinutes(townTime(date, school.startTime), -minutesSpare),
     out: addMinutes(townTime(date, school.endTime), minutesSpare % 5),
@@ -82,6 +82,7 @@ export function workDay({ id, school, taker, mishap }: SampleJob, date: Calendar
 
   switch (mishap) {
     case 'cancelled':
+    case 'unfilled':
       return [];
     case 'no_punch_out':
       return [punch('in', pair.in), review];
