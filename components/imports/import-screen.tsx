@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
 import { useToast } from '@/components/ui/toast';
 import { useFileImport } from '@/hooks/api/imports';
 import { pickSpreadsheet } from '@/utils/pick-spreadsheet';
@@ -53,7 +54,12 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
   const progress = underWay && <ImportProgress attempt={underWay} />;
 
   if (!answered || underWay?.dryRun === false) {
-    return <Screen {...frame}>{progress ?? <ImportIntro kind={kind} onPick={pick} />}</Screen>;
+    return (
+      <Screen {...frame}>
+        {progress}
+        {underWay ? <Skeleton /> : <ImportIntro kind={kind} onPick={pick} />}
+      </Screen>
+    );
   }
 
   const { file, report, dryRun } = answered;

@@ -46,7 +46,7 @@ export function DeactivateDialog({
       danger
       visible={visible}
       title={`Deactivate ${formatName(person)}?`}
-      message="They are signed out and cannot sign in again. Hours already punched stay."
+      message="They are signed out and cannot sign in until reactivated. Hours already punched stay."
       confirmLabel="Deactivate"
       busy={change.isPending}
       error={change.error?.message}

@@ -10,7 +10,7 @@ import { RosterRow } from './roster-row';
 
 const tabs = [
   { value: 'everyone', label: 'Everyone' },
-  { value: 'unregistered', label: 'Unregistered' },
+  { value: 'unregistered', label: 'Not registered' },
   { value: 'inactive', label: 'Inactive' },
 ] as const;
 

@@ -20,9 +20,9 @@ export const importFields = {
     city: 'City',
     state: 'State',
     zip: 'ZIP code',
+    coordinates: 'Both coordinates',
     lat: 'Latitude',
     lng: 'Longitude',
-    coordinates: 'Both coordinates',
   },
 } as const;
 

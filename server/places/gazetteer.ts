@@ -62,7 +62,9 @@ const median = (values: number[]): number =>
 
 export function findTown(words: string[], stateCode: string): Place | undefined {
   zipsByTown ??= indexTowns();
-  const zips = zipsByTown.get(townKey(words, stateCode));
+  const key = townKey(words, stateCode);
+  // The post office knows New York City as New York.
+  const zips = zipsByTown.get(key) ?? zipsByTown.get(key.replace(/city$/, ''));
   if (!zips?.[0]) return undefined;
   return {
     lat: median(zips.map((zip) => zip.latitude)),

@@ -10,9 +10,11 @@ import { matchesSearch } from '../db/search';
 import { employeeColumns } from './employee-rows';
 
 const sortName = sql<string>`lower(${employees.lastName})`;
+const fullName = sql<string>`trim(${employees.searchText})`;
 
-const byLastName = keyset<{ sortName: string; id: string }>([
+const byLastName = keyset<{ sortName: string; fullName: string; id: string }>([
   { by: sortName, of: (row) => row.sortName, schema: optionalLongText },
+  { by: fullName, of: (row) => row.fullName, schema: optionalLongText },
   { by: employees.id, of: (row) => row.id, schema: id },
 ]);
 
@@ -21,7 +23,7 @@ export async function listRoster(
   { search, role, rosterStatus, registered, cursor, limit }: RosterQuery,
 ): Promise<Page<Employee>> {
   const rows = await db
-    .select({ ...employeeColumns, sortName })
+    .select({ ...employeeColumns, sortName, fullName })
     .from(employees)
     .where(
       and(
@@ -35,7 +37,7 @@ export async function listRoster(
     .orderBy(...byLastName.orderBy)
     .limit(limit + 1);
   const { items, nextCursor } = byLastName.page(rows, limit);
-  return { items: items.map(({ sortName, ...employee }) => employee), nextCursor };
+  return { items: items.map(({ sortName, fullName, ...employee }) => employee), nextCursor };
 }
 
 export async function countRoster(db: Queryable): Promise<RosterCounts> {

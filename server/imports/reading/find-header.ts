@@ -27,7 +27,8 @@ function findColumn(
   const cellsOf = (column: number): string[] => sample.flatMap((row) => row.cells[column] || []);
   return (
     titled.find((column) => cellsOf(column).some((cell) => holds(cell))) ??
-    (sample.length === 0 ? titled[0] : undefined)
+    // One that is empty so far may be filled further down.
+    titled.find((column) => cellsOf(column).length === 0)
   );
 }
 

@@ -36,6 +36,7 @@ const notATable = (): Refusal =>
 /** Drops what cannot be seen, and the `="00412"` or `'00412` with which exports protect a zero. */
 const tidy = (cell: string): string =>
   cell
+    .toWellFormed()
     .normalize('NFKC')
     .replace(/(?!\p{Join_Control})\p{Format}/gu, '')
     .replace(/[^\S\n]+/g, ' ')
