@@ -24,7 +24,9 @@ async function schoolInUse(tx: Transaction, schoolId: string): Promise<School> {
   const [school] = await tx
     .select({ ...schoolColumns, retired: schools.retired })
     .from(schools)
-    .where(eq(schools.id, schoolId));
+    .where(eq(schools.id, schoolId))
+    // A move to another time zone waits, and then finds this job.
+    .for('share');
   if (!school) throw notFound('school');
   if (school.retired) throw ruleRefusal('retired', `${school.name} is retired, and takes no jobs.`);
   return school;
