@@ -11,12 +11,14 @@ import type { PushGateway } from './push-gateway';
 
 const storedToken = storedValue('push-token', z.string());
 
-async function register(gateway: PushGateway, notifier: Notifier): Promise<void> {
+async function syncToken(gateway: PushGateway, notifier: Notifier): Promise<unknown> {
+  // Read afresh: on a return from the system's settings, the last answer is out of date.
+  if ((await notifier.readPermission()) !== 'granted') return dropPushToken();
   // Where the system issues no token, a random one names this installation to the gateway.
   const token = (await notifier.deviceToken()) ?? (await storedToken.read()) ?? randomUUID();
   await storedToken.write(token);
   await gateway.register(token);
-  await savePushToken(token);
+  return savePushToken(token);
 }
 
 /** Keeps this phone's pushes coming to whoever is signed in, for as long as they are allowed. */
@@ -31,9 +33,8 @@ export function usePushRegistration(
 
   useEffect(() => {
     if (!session || !permission || !online || !foreground) return;
-    const told = permission === 'granted' ? register(gateway, notifier) : dropPushToken();
     // It runs again at the next reconnect or return to the app.
-    told.catch(() => undefined);
+    syncToken(gateway, notifier).catch(() => undefined);
   }, [gateway, notifier, permission, session, online, foreground]);
 
   useEffect(() => {
