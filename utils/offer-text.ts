@@ -4,6 +4,7 @@ import type { Preferences } from '@earlybell/domain/contract/preferences';
 import type { Offer } from '@earlybell/domain/contract/shapes';
 import { formatClass, formatCount, formatDate, type DateStyle } from '@earlybell/domain/format';
 import type { Instant } from '@earlybell/domain/instant';
+import { formatDates } from './format-dates';
 import { formatJobDay, formatJobTimes } from './job-text';
 
 const NAMED_AT_MOST = 3;
@@ -23,9 +24,7 @@ export function formatOfferDays(offer: Offer, now: Instant): string {
 }
 
 export const formatOfferDates = (offer: Offer): string =>
-  offer.days.length > 1
-    ? `${formatCount(offer.days.length, 'day')}, ${formatFirstToLast(offer, 'monthDay')}`
-    : formatDate(offer.date, 'long');
+  formatDates(offer.days.length > 1 ? offer.days.map((day) => day.date) : [offer.date], 'long');
 
 /** Dispatch can change the times of one day of several. */
 export const formatOfferTimes = (offer: Offer): string =>

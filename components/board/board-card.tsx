@@ -34,15 +34,13 @@ export const BoardCard = memo(function BoardCard({ job, onOpen }: BoardCardProps
           </Text>
           <Pill {...(job.attention ? standingOf(job) : statusLooks[job.status])} />
         </View>
-        <View className={toCall ? 'min-h-touch gap-0.5 pr-12' : 'gap-0.5'}>
-          <Text variant="label">{`${formatClass(job)} · ${formatJobTimes(job)}`}</Text>
-          {cover ? (
-            <Text variant="caption">
-              {cover}
-              {job.attention && <Countdown job={job} />}
-            </Text>
-          ) : null}
-        </View>
+        <Text variant="label">{`${formatClass(job)} · ${formatJobTimes(job)}`}</Text>
+        {cover ? (
+          <Text variant="caption" className={toCall ? 'min-h-touch pr-14' : undefined}>
+            {cover}
+            {job.attention && <Countdown job={job} />}
+          </Text>
+        ) : null}
       </Card>
       {/* Over the card and not in it, since a button cannot hold another. */}
       {toCall && (

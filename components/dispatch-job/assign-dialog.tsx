@@ -44,7 +44,7 @@ export function AssignDialog({ job, suggested, onClose }: AssignDialogProps): Re
     <ConfirmDialog
       visible
       title="Assign this job"
-      message={`${job.school.name} · ${formatDate(job.date)} · ${formatJobTimes(job)}`}
+      message={`${job.school.name}\n${formatDate(job.date)} · ${formatJobTimes(job)}`}
       confirmLabel="Assign"
       busy={form.busy}
       error={form.failure?.message}

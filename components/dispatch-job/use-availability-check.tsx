@@ -1,9 +1,10 @@
 import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import type { Employee } from '@earlybell/domain/contract/shapes';
-import { formatDate, formatName } from '@earlybell/domain/format';
+import { formatName } from '@earlybell/domain/format';
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { fetchUnavailable } from '@/hooks/api/board';
+import { formatSomeDates } from '@/utils/offer-text';
 
 interface AvailabilityCheck {
   /** True if the person is available on all of the dates, or dispatch assigns them anyway. */
@@ -18,8 +19,7 @@ export function useAvailabilityCheck(): AvailabilityCheck {
   async function mayAssign(person: Employee, dates: CalendarDate[]): Promise<boolean> {
     const unavailable = await fetchUnavailable(person.id, dates);
     if (unavailable.length === 0) return true;
-    const listed = unavailable.map((date) => formatDate(date, 'monthDay')).join(', ');
-    const message = `${formatName(person)} is marked unavailable on ${listed}. Assigning this job clears that from their calendar.`;
+    const message = `${formatName(person)} is marked unavailable on ${formatSomeDates(unavailable)}. Assigning this job clears that from their calendar.`;
     const yes = await new Promise<boolean>((answer) => setQuestion({ message, answer }));
     setQuestion(undefined);
     return yes;

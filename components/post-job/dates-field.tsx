@@ -5,8 +5,8 @@ import { useController } from 'react-hook-form';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { useDeviceToday } from '@/hooks/device/use-now';
+import { formatDates } from '@/utils/format-dates';
 import { DatesSheet } from './dates-sheet';
-import { formatDates } from './format-dates';
 import type { TypedJob } from './job-form';
 
 export function DatesField(): ReactElement {

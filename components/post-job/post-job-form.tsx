@@ -58,6 +58,9 @@ export function PostJobForm({ like, onPosted }: PostJobFormProps): ReactElement 
         <AssigneeField assigning={assigning} onChange={setAssigning} />
       </Card>
       {!assigning && <ReachBanner />}
+      {Object.keys(form.formState.errors).length > 0 && (
+        <Banner tone="danger" message="Check the fields marked above, then publish." />
+      )}
       {form.failure && <Banner tone="danger" message={form.failure.message} />}
       <Button label="Publish" busy={form.busy} onPress={form.submit} />
       {availability.dialog}

@@ -8,8 +8,8 @@ import { QueryState } from '@/components/ui/query-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SuccessReceipt } from '@/components/ui/success-receipt';
 import { useJobRecord } from '@/hooks/api/board';
+import { formatDates } from '@/utils/format-dates';
 import { formatJobTimes } from '@/utils/job-text';
-import { formatDates } from './format-dates';
 
 type PostedReceiptProps = { job: DispatchJob; onNext: () => void };
 

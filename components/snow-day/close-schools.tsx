@@ -94,7 +94,7 @@ export function CloseSchools({ date, onClosed }: CloseSchoolsProps): ReactElemen
                 visible
                 danger
                 title={`Close ${where}?`}
-                message={`Every open and filled job there on ${formatDate(date, 'long')} is cancelled, and its substitute gets a notice. This cannot be undone.`}
+                message={`Every open and filled job at ${where} on ${formatDate(date, 'long')} is cancelled, and its substitute gets a notice. This cannot be undone.`}
                 confirmLabel={label}
                 busy={close.isPending}
                 error={close.error?.message}

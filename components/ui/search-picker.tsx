@@ -84,6 +84,8 @@ export function SearchPicker<Item extends { id: string }>({
         ref={input}
         labelHidden={false}
         value={value ? titleOf(value) : search.typed}
+        // Two may share a name.
+        hint={value ? subtitleOf(value) : undefined}
         blurOnSubmit={false}
         onFocus={() => setVisited(true)}
         onChangeText={(typed) => {

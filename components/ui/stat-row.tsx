@@ -22,8 +22,8 @@ function StripStat({ label, value, tone }: Stat): ReactElement {
 
 function HeroStat({ label, value }: Stat): ReactElement {
   return (
-    <View accessible className="min-w-[18%] grow">
-      <Text variant="display" tone="inverse">
+    <View accessible className="min-w-[14%] grow">
+      <Text variant="display" tone="inverse" className="max-[359px]:text-headline">
         {value}
       </Text>
       <Text variant="label" tone="onHero">

@@ -2,6 +2,7 @@ import { formatTime } from '@earlybell/domain/format';
 import { parseTypedTime } from '@earlybell/domain/typed-time';
 import type { ComponentProps, ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import { FormField } from './form-field';
 
@@ -17,7 +18,9 @@ export function TimeField<Values extends FieldValues, Parsed>(
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus
+      blurOnSubmit={false}
+      // In a browser the selection comes a moment late, and swallows a quick typist's first keys.
+      selectTextOnFocus={Platform.OS !== 'web'}
       {...props}
       onBlur={() => {
         const time = parseTypedTime(field.value ?? '');

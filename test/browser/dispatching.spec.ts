@@ -7,7 +7,10 @@ import { DESKTOP, expect, test } from './support/fixtures';
 const choose = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true }).click();
 
-test('a sick call is released, and the fresh job goes to someone nearby', async ({ server, open }) => {
+test('a sick call is released, and the fresh job goes to someone nearby', async ({
+  server,
+  open,
+}) => {
   await server.addAssignment(await server.addSubstitute());
   await server.addSubstitute({ firstName: 'Priya', lastName: 'Shah' });
   server.clock.set(chicagoTime('08:12'));
@@ -30,7 +33,10 @@ test('a sick call is released, and the fresh job goes to someone nearby', async 
   await expect(text(page, 'Cancelled · 1')).toBeVisible();
 });
 
-test('a job is posted by keyboard alone, and only once though the reply is lost', async ({ server, open }) => {
+test('a job is posted by keyboard alone, and only once though the reply is lost', async ({
+  server,
+  open,
+}) => {
   await server.addSchool({ name: 'Cedar Hill Middle School' });
   await server.addSchool();
   await server.addSubstitute();
@@ -40,7 +46,9 @@ test('a job is posted by keyboard alone, and only once though the reply is lost'
   const press = async (...keys: string[]) => {
     for (const key of keys) await keyboard.press(key);
   };
-  await page.route('**/api/dispatch/jobs', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/api/dispatch/jobs', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
 
   await expect(button(page, 'Subject: Choose')).toBeVisible();
   await press(...'lake', 'Enter');
@@ -62,7 +70,10 @@ test('a job is posted by keyboard alone, and only once though the reply is lost'
   await expect(field(page, 'Start')).toHaveValue('8:15 AM');
 });
 
-test('a range of weekdays is posted without its holiday, assigned, and cut short', async ({ server, open }) => {
+test('a range of weekdays is posted without its holiday, assigned, and cut short', async ({
+  server,
+  open,
+}) => {
   await server.addSchool();
   const ana = await server.addSubstitute();
   await server.db.insert(unavailableDates).values({ personId: ana.id, date: '2027-03-16' });
@@ -105,7 +116,10 @@ test('a range of weekdays is posted without its holiday, assigned, and cut short
   ]);
 });
 
-test('a snow day closes the chosen schools, and lists whom no notice reached', async ({ server, open }) => {
+test('a snow day closes the chosen schools, and lists whom no notice reached', async ({
+  server,
+  open,
+}) => {
   const school = await server.addSchool({ name: 'Cedar Hill Middle School' });
   await server.addAssignment(await server.addSubstitute(), { school });
   await server.addAssignment(await server.addRosterEntry({ firstName: 'Kim' }), { school });
