@@ -5,6 +5,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { argument } from '../db/argument';
+import { allOf } from '../db/conditions';
 import { prepared } from '../db/database';
 import { keyset } from '../db/keyset';
 import { jobs, preferences, schools } from '../db/schema';
@@ -28,27 +29,28 @@ const BEFORE_THE_FIRST = [-1, toInstant(0), null];
 
 const now = argument('now', 'timestamptz');
 const afterMiles = argument('miles', 'float8');
-const passes = filters(savedPosting(now));
+const { availability, ...otherFilters } = filters(savedPosting(now));
 
-const schoolsInRange = sql`
-  select ${schools.id}, ${milesFromHome} miles from ${schools}
-  where ${inBoxAroundHome(preferences.maxDistanceMiles)} and ${passes.distance} and ${passes.school}
+const schoolsOutwards = sql`
+  select ${schools.id}, ${schools.lat}, ${schools.lng}, ${milesFromHome} miles
+  from ${schools} where ${inBoxAroundHome(preferences.maxDistanceMiles)}
   order by miles offset 0`;
 
 const offersAtSchool = sql`
   select ${jobs.id}, ${jobs.startsAt} from ${jobs}
-  where ${jobs.schoolId} = near.id and ${leadsItsPosting(now)} and ${passes.subject}
-    and (${passes.availability}) <> ${argument('onUnavailableDates', 'boolean')}
+  where miles >= ${afterMiles} and ${atItsSchool} and ${leadsItsPosting(now)}
+    and ${allOf(Object.values(otherFilters))}
+    and (${availability}) <> ${argument('onUnavailableDates', 'boolean')}
   offset 0`;
 
 // Visits schools from the nearest outwards, and stops once the page is full.
 // Each `offset 0` keeps the planner from merging that subquery into one big join.
 const pageOfIds = sql`lateral (
-  select near.miles, offered.starts_at, offered.id
-  from (${schoolsInRange}) near cross join lateral (${offersAtSchool}) offered
-  where near.miles >= ${afterMiles} and (near.miles, offered.starts_at, offered.id) >
+  select miles, offered.starts_at, offered.id
+  from (${schoolsOutwards}) ${schools} cross join lateral (${offersAtSchool}) offered
+  where (miles, offered.starts_at, offered.id) >
     (${afterMiles}, ${argument('startsAt', 'timestamptz')}, ${argument('jobId', 'uuid')})
-  order by near.miles, offered.starts_at, offered.id
+  order by miles, offered.starts_at, offered.id
   limit ${argument('rows', 'int')}) page`;
 
 const offersPage = prepared((db) =>
