@@ -31,7 +31,7 @@ const MILES_PER_DEGREE = sql.raw('68::float8');
 export const inBoxAroundHome = (miles: SQLWrapper): SQL => {
   const degrees = sql`(${miles} / ${MILES_PER_DEGREE})`;
   const degreesEastOrWest = sql`(180 - abs(180 - abs(${schools.lng} - ${preferences.homeLng})))`;
-  return sql`(abs(${schools.lat} - ${preferences.homeLat}) <= ${degrees}
+  return sql`(${schools.lat} between ${preferences.homeLat} - ${degrees} and ${preferences.homeLat} + ${degrees}
     and ${degreesEastOrWest} * cos(radians(${preferences.homeLat})) <= ${degrees})`;
 };
 
