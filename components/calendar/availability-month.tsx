@@ -1,25 +1,18 @@
 import { assignedRefusal } from '@earlybell/domain/availability';
-import { planningHorizon, type CalendarDate } from '@earlybell/domain/calendar-date';
-import type { Availability } from '@earlybell/domain/contract/availability';
+import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import { formatDate } from '@earlybell/domain/format';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { OfflineBanner } from '@/components/offline/offline-banner';
-import type { DayMark } from '@/components/ui/calendar-day';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { MonthCalendar } from '@/components/ui/month-calendar';
 import { QueryState } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
-import { useAvailability, useChangeAvailability } from '@/hooks/api/availability';
+import { useChangeAvailability } from '@/hooks/api/availability';
 import { hapticTick } from '@/utils/haptics';
-
-function markOf(date: CalendarDate, availability?: Availability): DayMark {
-  if (!availability) return { disabled: true };
-  if (availability.assignedDates.includes(date)) return { dot: true, description: 'assignment' };
-  return availability.items.includes(date) ? { struck: true, description: 'unavailable' } : {};
-}
+import { useMonthGrid } from './use-month-grid';
 
 function Legend(): ReactElement {
   return (
@@ -35,13 +28,12 @@ function Legend(): ReactElement {
 }
 
 export function AvailabilityMonth({ today }: { today: CalendarDate }): ReactElement {
-  const [month, setMonth] = useState(today.slice(0, 'YYYY-MM'.length));
-  const availability = useAvailability(month);
+  const { availability, ...grid } = useMonthGrid(today);
   const change = useChangeAvailability();
   const toast = useToast();
 
   function toggle(date: CalendarDate): void {
-    const { dot, struck } = markOf(date, availability.data);
+    const { dot, struck } = grid.markOf(date);
     if (dot) return toast.error(assignedRefusal(date).message);
     hapticTick();
     change
@@ -53,14 +45,7 @@ export function AvailabilityMonth({ today }: { today: CalendarDate }): ReactElem
     <>
       <OfflineBanner updatedAt={availability.dataUpdatedAt} message="Reconnect to change dates." />
       <Card className="gap-2.5 pt-1.5">
-        <MonthCalendar
-          today={today}
-          minDate={today}
-          maxDate={planningHorizon(today)}
-          markOf={(date) => markOf(date, availability.data)}
-          onDayPress={toggle}
-          onMonthChange={setMonth}
-        />
+        <MonthCalendar {...grid} onDayPress={toggle} />
         <Divider />
         <QueryState
           query={availability}

@@ -1,4 +1,4 @@
-import { datesBetween, planningHorizon, type CalendarDate } from '@earlybell/domain/calendar-date';
+import { datesBetween, type CalendarDate } from '@earlybell/domain/calendar-date';
 import { formatCount, formatDate } from '@earlybell/domain/format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
 import { useChangeAvailability } from '@/hooks/api/availability';
 import { formatSomeDates } from '@/utils/offer-text';
+import { useMonthGrid } from './use-month-grid';
 
 function describeEnds([first, last]: CalendarDate[]): string {
   if (!first) return 'Tap the first day.';
@@ -27,6 +28,7 @@ function describeOutcome(asked: number, unavailable: boolean, assigned: Calendar
 export function SeveralDays({ today }: { today: CalendarDate }): ReactElement {
   const [open, setOpen] = useState(false);
   const [ends, setEnds] = useState<CalendarDate[]>([]);
+  const { availability, ...grid } = useMonthGrid(today);
   const change = useChangeAvailability();
   const toast = useToast();
   const dates = ends[0] ? datesBetween(ends[0], ends[1] ?? ends[0]) : [];
@@ -86,10 +88,11 @@ export function SeveralDays({ today }: { today: CalendarDate }): ReactElement {
           {describeEnds(ends)}
         </Text>
         <MonthCalendar
-          today={today}
-          minDate={today}
-          maxDate={planningHorizon(today)}
-          markOf={(date) => ({ selected: dates.includes(date) })}
+          {...grid}
+          markOf={(date) => ({
+            ...(availability.data && grid.markOf(date)),
+            selected: dates.includes(date),
+          })}
           onDayPress={(date) => setEnds(ends.length === 1 ? [...ends, date].sort() : [date])}
         />
       </Sheet>

@@ -8,7 +8,7 @@ import { useToast } from '@/components/ui/toast';
 import { useChangePreferences } from '@/hooks/api/preferences';
 import { toggled } from '@/utils/toggled';
 
-const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 7];
+const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 export function WeekdaysOff({ saved }: { saved: number[] }): ReactElement {
   const change = useChangePreferences();
@@ -32,7 +32,7 @@ export function WeekdaysOff({ saved }: { saved: number[] }): ReactElement {
         </Text>
       </View>
       <ChipGroup label="Days you never work">
-        {MONDAY_TO_SUNDAY.map((weekday) => (
+        {[...new Set([...MONDAY_TO_FRIDAY, ...saved])].map((weekday) => (
           <Chip
             key={weekday}
             role="checkbox"

@@ -77,7 +77,7 @@ export function AcceptBar({ offer }: { offer: OfferDetail }): ReactElement {
       <ConfirmDialog
         visible={confirming}
         title={offer.days.length > 1 ? `Accept all ${offer.days.length} days?` : 'Accept this job?'}
-        message="Once you accept, only dispatch can take you off it."
+        message="Only dispatch can undo this."
         confirmLabel={failure ? 'Retry' : 'Accept'}
         busy={accept.isPending}
         error={failure}

@@ -28,7 +28,7 @@ export function NoOffers({ missing }: { missing: MissingJobs }): ReactElement {
       <EmptyState
         icon="briefcase-outline"
         title="No open jobs match your filters"
-        message={farther?.line ?? 'New jobs appear here as soon as they are posted.'}
+        message={farther?.line ?? 'New jobs appear here as they come.'}
         action={
           canWiden ? remedies.distance : { label: 'Change preferences', onPress: openPreferences }
         }

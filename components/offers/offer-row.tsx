@@ -1,5 +1,5 @@
-import type { Offer } from '@earlybell/domain/contract/shapes';
 import { overlapRefusal } from '@earlybell/domain/accept';
+import type { Offer } from '@earlybell/domain/contract/shapes';
 import { formatCount, formatDate, formatMiles } from '@earlybell/domain/format';
 import { minutesBetween, type Instant } from '@earlybell/domain/instant';
 import { router } from 'expo-router';
@@ -10,6 +10,7 @@ import { DateTile } from '@/components/ui/date-tile';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { formatOfferDays, formatOfferTimes } from '@/utils/offer-text';
+import { DayAndTimes } from './day-and-times';
 
 const NEW_FOR_MINUTES = 30;
 
@@ -24,7 +25,11 @@ export const OfferRow = memo(function OfferRow({ offer, now }: OfferRowProps): R
         <View className="shrink grow basis-[7rem]">
           <Text variant="strong">{school.name}</Text>
           <Text variant="label">{`${subject} · ${grade}`}</Text>
-          <Text variant="caption">{`${formatOfferDays(offer, now)} · ${formatOfferTimes(offer)}`}</Text>
+          <DayAndTimes
+            variant="caption"
+            day={formatOfferDays(offer, now)}
+            times={formatOfferTimes(offer)}
+          />
         </View>
         <View className="items-end gap-1">
           {distanceMiles !== null && (

@@ -36,7 +36,8 @@ export function useSteadyRows({ items, dataUpdatedAt }: Listing): SteadyRows {
 
   const fetched = dataUpdatedAt !== settled.dataUpdatedAt;
   const shown = new Set(settled.items.map((offer) => offer.postingId));
-  const mustWait = (offer: Offer): boolean => scrolled && !fetched && !shown.has(offer.postingId);
+  const holding = scrolled && shown.size > 0 && !fetched;
+  const mustWait = (offer: Offer): boolean => holding && !shown.has(offer.postingId);
   const rows =
     finger === 'away' || fetched ? items.filter((offer) => !mustWait(offer)) : settled.items;
 

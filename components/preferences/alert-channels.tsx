@@ -51,7 +51,7 @@ export function AlertChannels({ value, onChange }: AlertChannelsProps): ReactEle
         title="Text message"
         subtitle={textsSetUp ? number : NOT_SET_UP}
         value={value.alertSms && textsSetUp}
-        disabled={!textsSetUp || !phoneE164}
+        disabled={!textsSetUp || (!phoneE164 && !value.alertSms)}
         onChange={(alertSms) => onChange({ alertSms })}
       />
       <SwitchRow

@@ -1,6 +1,6 @@
 import { daysToAccept } from '@earlybell/domain/accept';
 import type { OfferDetail } from '@earlybell/domain/contract/offers';
-import { Refusal } from '@earlybell/domain/refusal';
+import { notActive } from '../accounts/roster-check';
 import { unavailableAmong } from '../availability/free-dates';
 import type { Context } from '../context';
 import { bookDays } from '../jobs/book-days';
@@ -17,8 +17,7 @@ export async function acceptJob(
   await context.db.transaction(async (tx) => {
     const { rosterStatus } = await lockEmployee(tx, personId);
     // A deactivation may have held the lock since the session was checked.
-    if (rosterStatus !== 'active')
-      throw new Refusal(403, 'not_active', 'Not an active employee – contact dispatch');
+    if (rosterStatus !== 'active') throw notActive();
 
     const posting = await lockJobs(tx, inPostingOf(jobId));
     const dates = posting.map((day) => day.date);

@@ -1,7 +1,7 @@
 import { id, instant, type PageQuery } from '@earlybell/domain/contract/fields';
 import type { Offer, Page } from '@earlybell/domain/contract/shapes';
 import { toInstant } from '@earlybell/domain/instant';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { argument } from '../db/argument';

@@ -139,3 +139,25 @@ test('live changes move no row while the list is scrolled or touched', async ({ 
   await arrived.dispatchEvent('touchcancel', { changedTouches: finger });
   await expect(arrived).toBeHidden();
 });
+
+test('an open job tells each of its readers when dispatch gives it to one of them', async ({
+  server,
+  open,
+}) => {
+  const [ana, kim, dispatcher] = [
+    await server.addSubstitute(),
+    await server.addSubstitute(),
+    await server.addDispatcher(),
+  ];
+  const job = await server.addJob();
+  const [anas, kims] = await Promise.all([
+    open(`/jobs/${job.id}`, ana),
+    open(`/jobs/${job.id}`, kim),
+  ]);
+  for (const page of [anas, kims]) await expect(button(page, 'Accept')).toBeVisible();
+
+  await dispatcher.post(`/dispatch/jobs/${job.id}/assign`, { employeeId: ana.employeeId });
+  await expect(receipt(anas)).toBeVisible();
+  await expect(text(kims, 'Already filled')).toBeVisible();
+  await expect(button(kims, 'Accept')).toBeHidden();
+});
