@@ -70,7 +70,7 @@ function Notices({ notices, timeZone }: AlertSummary): ReactElement {
             key={id}
             icon={channelLooks[channel].icon}
             title={`${noticeNames[kind]} by ${channelLooks[channel].name.toLowerCase()}`}
-            subtitle={`${formatName(person)} · ${when(at)}`}
+            subtitle={`${formatName(person)}\n${when(at)}`}
             trailing={<Pill {...outcomePills[outcome]} />}
           />
         ))}

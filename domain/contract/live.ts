@@ -12,7 +12,7 @@ export interface Withdrawal {
 export interface LiveEvents {
   /** To a substitute: a posting that matches them is new or has changed. */
   offer(offer: Offer): void;
-  /** To every substitute: these postings have no open day left. */
+  /** To every substitute but their holders: these postings have no open day left. */
   withdrawn(postings: Withdrawal[]): void;
   /** To a substitute: one of their assignments has changed. */
   assignments(): void;

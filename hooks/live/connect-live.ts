@@ -9,8 +9,8 @@ const REST_MS = 1_000;
 // After a server restart every phone reconnects, and they must not all fetch at once.
 const CATCH_UP_WITHIN_MS = 5_000;
 
-const OFFERS = ['/jobs'];
-const SCHEDULE = ['/assignments', '/unavailable'];
+// A job's standing and its overlap note depend on the substitute's assignments.
+const SCHEDULE = ['/assignments', '/unavailable', '/jobs'];
 const BOARD = ['/dispatch/jobs', '/dispatch/days'];
 const HOURS = ['/dispatch/timesheets'];
 
@@ -32,7 +32,7 @@ export function connectLive(token: string): () => void {
   const refreshSchedule = throttledRefresh(SCHEDULE);
   const refreshBoard = throttledRefresh(BOARD);
   const refreshHours = throttledRefresh(HOURS);
-  const refreshAll = (): void => void refresh(...OFFERS, ...SCHEDULE, ...BOARD, ...HOURS);
+  const refreshAll = (): void => void refresh(...SCHEDULE, ...BOARD, ...HOURS);
 
   let catchingUp: ReturnType<typeof setTimeout> | undefined;
   const catchUp = (): void => {

@@ -7,6 +7,8 @@ import { serverPerFile } from '../../test/support/server-per-file';
 import { messages } from '../db/schema';
 import type { SmsSender } from '../senders/senders';
 import { failStuckClaims } from './claims';
+import { deliver } from './deliver';
+import { readOutgoing } from './outgoing';
 
 const IN_FLIGHT = 32;
 
@@ -81,6 +83,19 @@ describe('behind a slow gateway', () => {
     await unjam();
     expect(texts()).toHaveLength(40);
   });
+});
+
+test('a send that never ends is failed after a minute', async () => {
+  await server.addSubstitute();
+  await desk.post();
+  const rows = await server.db.select().from(messages);
+  const [message] = await readOutgoing(server.context, [rows[0]!.id]);
+  await server.outboxSettled();
+
+  vi.useFakeTimers();
+  const taken = deliver(server.context, () => closedGate().opened, message!);
+  vi.advanceTimersByTime(60_000).useRealTimers();
+  expect(await taken).toBe(false);
 });
 
 describe('when the gateway refuses', () => {

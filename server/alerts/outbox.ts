@@ -11,6 +11,7 @@ import { priorities } from './queue-alerts';
 // While one is at the database, the other keeps the channel busy.
 const SENDERS_PER_LINE = 2;
 const REPORT_EVERY_MS = 1_000;
+const RESUME_AFTER_MS = 3_000;
 
 export interface Outbox {
   /** Sends all that is due. Resolves when this process has nothing in flight, and never rejects. */
@@ -41,6 +42,7 @@ async function sendClaimed(context: Context, courier: Courier, claims: Claim[]):
 
 export function openOutbox(context: Context): Outbox {
   let stopped = false;
+  let resuming: ReturnType<typeof setTimeout> | undefined;
 
   async function drain(line: Line, courier: Courier): Promise<void> {
     let reportedAt: number | undefined;
@@ -56,13 +58,18 @@ export function openOutbox(context: Context): Outbox {
     if (reportedAt !== undefined) await announceMessages(context.db);
   }
 
+  function pause(err: unknown): void {
+    if (resuming) return;
+    context.logger.error({ err }, 'Sending is paused');
+    resuming = setTimeout(() => {
+      resuming = undefined;
+      void send();
+    }, RESUME_AFTER_MS);
+  }
+
   const sendersFor = (line: Line, courier: Courier): (() => Promise<void>)[] =>
     Array.from({ length: SENDERS_PER_LINE }, () =>
-      coalesce(() =>
-        drain(line, courier).catch((err: unknown) =>
-          context.logger.error({ err, ...line }, 'Sending paused until the next sweep'),
-        ),
-      ),
+      coalesce(() => drain(line, courier).catch(pause)),
     );
 
   const couriers = couriersOf(context);
@@ -76,9 +83,10 @@ export function openOutbox(context: Context): Outbox {
   const send = async (): Promise<void> => void (await Promise.all(senders.map((wake) => wake())));
   return {
     send,
-    stop: () => {
+    stop: async () => {
       stopped = true;
-      return send();
+      await send();
+      clearTimeout(resuming);
     },
   };
 }

@@ -27,7 +27,7 @@ describe('a substitute', () => {
     const job = await server.addJob();
     await taker.post(`/jobs/${job.id}/accept`);
 
-    await expect.poll(() => winner.heard('assignments')).toHaveLength(1);
+    await expect.poll(() => winner.events).toEqual([['assignments']]);
     await expect
       .poll(() => other.events)
       .toEqual([['withdrawn', [{ postingId: job.id, status: 'filled' }]]]);

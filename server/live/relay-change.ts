@@ -58,6 +58,7 @@ async function relayOffers(
   context: Context,
   audience: Audience,
   changed: ChangedPosting[],
+  holderIds: string[],
 ): Promise<void> {
   const open = await findOpen(
     context,
@@ -69,11 +70,12 @@ async function relayOffers(
       audience.to(personId).emit('offer', { ...posting, ...personal });
     }
   }
-  // Everyone hears of these, since a link can open a job that its reader does not match.
+  // A link can open a job that its reader does not match, so these go to everyone but those who
+  // hold them. To a holder, "Already filled" would say that they had lost.
   const gone = changed
     .filter(({ postingId }) => !open.some((posting) => posting.postingId === postingId))
     .map(({ postingId, status }) => ({ postingId, status }));
-  if (gone.length > 0) audience.to('substitute').emit('withdrawn', gone);
+  if (gone.length > 0) audience.to('substitute').except(holderIds).emit('withdrawn', gone);
 }
 
 async function relayJobs(context: Context, audience: Audience, change: JobsChange): Promise<void> {
@@ -83,7 +85,7 @@ async function relayJobs(context: Context, audience: Audience, change: JobsChang
   const changed = await findChanged(context, change.jobIds);
   const holders = new Set(changed.flatMap(({ holderIds }) => holderIds));
   if (change.formerHolderId) holders.add(change.formerHolderId);
-  if (change.kind === 'jobs') await relayOffers(context, audience, changed);
+  if (change.kind === 'jobs') await relayOffers(context, audience, changed, [...holders]);
   for (const holder of holders) audience.to(holder).emit('assignments');
 }
 

@@ -46,7 +46,7 @@ test('a new job appears, and a taken one goes, with no fetch', async ({ server, 
 
   await tap(page, /Oak School/);
   await expect(button(page, 'Accept')).toBeVisible();
-  await rival.post(`/jobs/${oak.id}/accept`);
+  await (await server.addSubstitute()).post(`/jobs/${oak.id}/accept`);
   await expect(text(page, 'Already filled')).toBeVisible();
 });
 
