@@ -16,7 +16,8 @@ import { lockJobs } from '../jobs/job-rows';
 import { announce } from '../live/announce';
 import { readTimesheet } from './list-timesheets';
 import { refreshTimesheets } from './refresh-timesheets';
-import { inScope, isReady, ofItsJob } from './timesheet-filters';
+import { isReady, ofItsJob } from './timesheet-filters';
+import { inScope } from './timesheet-scope';
 
 const MOST_READY = 50_000;
 
@@ -92,11 +93,11 @@ export const approveTimesheet = (
   });
 
 /** What a bulk approval would take, with the minutes as they stand now. */
-export const findReady = ({ db, clock }: Context, scope: PeriodSearch): Promise<Approval[]> =>
+export const findReady = async ({ db, clock }: Context, scope: PeriodSearch): Promise<Approval[]> =>
   db
     .select(approvalColumns)
     .from(timesheets)
-    .where(and(isReady(clock.now()), inScope(db, scope)))
+    .where(and(isReady(clock.now()), await inScope(db, scope)))
     .orderBy(timesheets.date)
     .limit(MOST_READY);
 

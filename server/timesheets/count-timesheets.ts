@@ -5,7 +5,8 @@ import type { Context } from '../context';
 import { countWhere, onlyRow, sumOf } from '../db/aggregates';
 import { allOf } from '../db/conditions';
 import { timesheets } from '../db/schema';
-import { inScope, isApproved, isFlagged, isListed, isPending, isReady } from './timesheet-filters';
+import { isApproved, isFlagged, isListed, isPending, isReady } from './timesheet-filters';
+import { inScope } from './timesheet-scope';
 
 export async function countPending(
   { db, clock }: Context,
@@ -15,7 +16,7 @@ export async function countPending(
     await db
       .select({ pending: count(), from: min(timesheets.date) })
       .from(timesheets)
-      .where(and(isPending(clock.now()), inScope(db, scope))),
+      .where(and(isPending(clock.now()), await inScope(db, scope))),
   );
 }
 
@@ -34,7 +35,7 @@ export async function countTimesheets(
         approvedMinutes: sumOf(timesheets.minutesWorked, isApproved),
       })
       .from(timesheets)
-      .where(and(isListed(now), inScope(context.db, scope))),
+      .where(and(isListed(now), await inScope(context.db, scope))),
     countPending(context, { to: addDays(scope.from, -1), search: scope.search }),
   ]);
   return { ...onlyRow(inPeriod), older };

@@ -10,7 +10,8 @@ import { keyset } from '../db/keyset';
 import { employees, jobs, schools, timesheets } from '../db/schema';
 import { atItsSchool, dispatchJobColumns } from '../jobs/job-rows';
 import { timesheetColumns, toAssignments } from './assignment-rows';
-import { byItsSubstitute, inScope, isFlagged, isListed, ofItsJob } from './timesheet-filters';
+import { byItsSubstitute, isFlagged, isListed, ofItsJob } from './timesheet-filters';
+import { inScope } from './timesheet-scope';
 
 const oldestFirst = keyset<DispatchAssignment>([
   { by: timesheets.date, of: ({ job }) => job.date, schema: date },
@@ -42,7 +43,7 @@ export async function listTimesheets(
   const now = clock.now();
   const where = and(
     isListed(now),
-    inScope(db, scope),
+    await inScope(db, scope),
     status && eq(timesheets.status, status),
     (flagged ? isFlagged(now) : not(isFlagged(now))).if(flagged !== undefined),
     oldestFirst.after(cursor),

@@ -62,6 +62,13 @@ test('the list and its counts follow the status, flag, period and search', async
   expect(await listed(`search=0041&cursor=${nextCursor}`)).toEqual([approved.id]);
 });
 
+test('a search that finds over a hundred people lists only their timesheets', async () => {
+  const lees = await Promise.all(Array.from({ length: 120 }, () => server.addRosterEntry()));
+  const found = await server.addAssignment(lees.at(-1)!, { punched });
+  await server.addAssignment(ana, { punched });
+  expect(await listed('search=lee')).toEqual([found.id]);
+});
+
 test('a missing punch-out is flagged at end + 4 h, with nothing run in between', async () => {
   const job = await server.addAssignment(ana, { startTime: '14:30', punched: ['14:30'] });
   server.clock.set(chicagoTime('18:59'));
