@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@earlybell/domain/calendar-date';
-import type { ClosePreview } from '@earlybell/domain/contract/payroll';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -15,8 +14,14 @@ import { PayTotalsRow } from './pay-totals-row';
 export function ClosePeriodCard({ closedTo }: { closedTo?: CalendarDate }): ReactElement {
   const today = useDeviceToday();
   const [endDate, setEndDate] = useState(today);
-  const [confirming, setConfirming] = useState<ClosePreview | null>(null);
+  const [confirming, setConfirming] = useState(false);
   const preview = useClosePreview(endDate);
+
+  function confirm(): void {
+    // Another dispatcher may have approved more since this screen opened.
+    void preview.refetch();
+    setConfirming(true);
+  }
 
   return (
     <Card className="gap-3">
@@ -34,24 +39,20 @@ export function ClosePeriodCard({ closedTo }: { closedTo?: CalendarDate }): Reac
       <QueryState query={preview} skeleton={<Skeleton rows={1} />}>
         {(totals) =>
           totals.timesheets === 0 ? (
-            <Text tone="secondary">No approved hours are left to pay up to this day.</Text>
+            <Text tone="secondary">Nothing is left to pay up to this day.</Text>
           ) : (
             <>
               <PayTotalsRow totals={totals} />
-              <Button
-                label="Close period"
-                icon="lock-closed-outline"
-                onPress={() => setConfirming(totals)}
-              />
+              <Button label="Close period" icon="lock-closed-outline" onPress={confirm} />
             </>
           )
         }
       </QueryState>
-      {confirming && (
+      {confirming && preview.data && (
         <ClosePeriodSheet
           endDate={endDate}
-          preview={confirming}
-          onClose={() => setConfirming(null)}
+          preview={preview.data}
+          onClose={() => setConfirming(false)}
         />
       )}
     </Card>

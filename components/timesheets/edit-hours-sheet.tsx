@@ -3,6 +3,7 @@ import { formatDate, formatName } from '@earlybell/domain/format';
 import { toInstant } from '@earlybell/domain/instant';
 import { findPairProblem, resolvePairs } from '@earlybell/domain/punch-edit';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
@@ -49,14 +50,10 @@ export function EditHoursSheet({ assignment, onClose }: EditHoursSheetProps): Re
       onClose={form.formState.isDirty ? () => setDiscarding(true) : onClose}
       footer={<Button label="Save hours" busy={form.busy} onPress={form.submit} />}
     >
-      <Text variant="label">
-        {[
-          formatName(job.acceptedBy),
-          formatDate(job.date),
-          job.school.name,
-          formatJobTimes(job),
-        ].join(' · ')}
-      </Text>
+      <View>
+        <Text variant="strong">{formatName(job.acceptedBy)}</Text>
+        <Text variant="label">{`${formatDate(job.date)} · scheduled ${formatJobTimes(job)}`}</Text>
+      </View>
       {timesheet.disputeNote !== null && (
         <Banner icon="chatbubble-outline" lead="Their note:" message={timesheet.disputeNote} />
       )}

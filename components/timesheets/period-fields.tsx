@@ -13,13 +13,13 @@ export function PeriodFields({ period: { from, to }, onChange }: PeriodChoice): 
         label="First day"
         value={from}
         onChange={(date) => onChange({ from: date, to: date > to ? date : to })}
-        className="shrink grow basis-[9.5rem]"
+        className="shrink grow basis-[12rem]"
       />
       <DateField
         label="Last day"
         value={to}
         onChange={(date) => onChange({ from: date < from ? date : from, to: date })}
-        className="shrink grow basis-[9.5rem]"
+        className="shrink grow basis-[12rem]"
       />
     </View>
   );

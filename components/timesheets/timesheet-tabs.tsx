@@ -9,7 +9,7 @@ export const tabViews = {
     empty: {
       icon: 'checkmark-done-outline',
       tone: 'success',
-      title: 'Nothing to approve',
+      title: 'Nothing to approve in this period',
       message: 'A timesheet shows here once its job begins. The arrows lead to other weeks.',
     },
   },

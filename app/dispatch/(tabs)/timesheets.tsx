@@ -50,7 +50,7 @@ export default function TimesheetsScreen(): ReactElement {
               <View className="shrink grow-[100] basis-[28rem] flex-row items-center gap-2">
                 <SearchField
                   label="Search timesheets"
-                  placeholder="Name, ID or school"
+                  placeholder="Name or school"
                   value={typed}
                   onChangeText={setTyped}
                   className="flex-1"
