@@ -42,29 +42,34 @@ export function findZip(zip: string): Place | undefined {
 }
 
 // Without spaces, since the data has "Mc Lean" and "O Fallon".
-const townKey = (words: string[], stateCode: string): string =>
-  stateCode + words.map((word) => SPELLED_OUT.get(word) ?? word).join('');
+const townKey = (words: string[]): string =>
+  words.map((word) => SPELLED_OUT.get(word) ?? word).join('');
 
-let zipsByTown: Map<string, ZipCodeInfo[]> | undefined;
+type Towns = Map<string, ZipCodeInfo[]>;
+
+let everyZip: ZipCodeInfo[] | undefined;
+const townsByState = new Map<string, Towns>();
 
 // The library's own search by town needs the exact spelling, and reads every ZIP code each time.
-function indexTowns(): Map<string, ZipCodeInfo[]> {
-  const index = new Map<string, ZipCodeInfo[]>();
-  for (const zip of findByRadius(0, 0, Infinity)) {
-    const key = townKey(wordsOf(zip.placeName), zip.stateCode);
-    index.set(key, [...(index.get(key) ?? []), zip]);
+function indexTowns(stateCode: string): Towns {
+  everyZip ??= findByRadius(0, 0, Infinity);
+  const towns: Towns = new Map();
+  for (const zip of everyZip.filter((zip) => zip.stateCode === stateCode)) {
+    const key = townKey(wordsOf(zip.placeName));
+    towns.set(key, [...(towns.get(key) ?? []), zip]);
   }
-  return index;
+  townsByState.set(stateCode, towns);
+  return towns;
 }
 
 const median = (values: number[]): number =>
   values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? NaN;
 
 export function findTown(words: string[], stateCode: string): Place | undefined {
-  zipsByTown ??= indexTowns();
-  const key = townKey(words, stateCode);
+  const towns = townsByState.get(stateCode) ?? indexTowns(stateCode);
+  const key = townKey(words);
   // The post office knows New York City as New York.
-  const zips = zipsByTown.get(key) ?? zipsByTown.get(key.replace(/city$/, ''));
+  const zips = towns.get(key) ?? towns.get(key.replace(/city$/, ''));
   if (!zips?.[0]) return undefined;
   return {
     lat: median(zips.map((zip) => zip.latitude)),

@@ -23,6 +23,7 @@ export interface Table {
 const SEPARATORS = [',', ';', '\t', '|'];
 // Given a free choice, chardet takes a short Western list for Polish and reads Muñoz as Muńoz.
 const OFFICE_ENCODINGS = /^(UTF-.+|ASCII|windows-1252|ISO-8859-1)$/;
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const MOST_UNPACKED_BYTES = 5 * limits.fileBytes;
 // Far enough past the limit to tell that a file is over it.
@@ -37,7 +38,8 @@ const notATable = (): Refusal =>
 const tidy = (cell: string): string =>
   cell
     .toWellFormed()
-    .normalize('NFKC')
+    .normalize()
+    .replace(FULL_WIDTH, (letters) => letters.normalize('NFKC'))
     .replace(/(?!\p{Join_Control})\p{Format}/gu, '')
     .replace(/[^\S\n]+/g, ' ')
     .trim()
