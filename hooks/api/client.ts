@@ -2,11 +2,15 @@ import type { Answer, Route, RouteInput } from '@earlybell/domain/contract/route
 import { csvFile, failure } from '@earlybell/domain/contract/shapes';
 import { Refusal } from '@earlybell/domain/refusal';
 import { onlineManager } from '@tanstack/react-query';
+import { z } from 'zod';
 import { SERVER_URL } from '@/constants/server';
 import { closeSession } from '@/hooks/auth/session';
 import { store } from '@/store';
 import { reportFailedCall } from '@/utils/crash-reports';
 import { doubtConnection, serverAnswered } from './connectivity';
+
+// zod would compile a busy schema with `eval`, which the web app's security policy forbids.
+z.config({ jitless: true });
 
 const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 180_000;
