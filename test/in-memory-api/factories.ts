@@ -4,6 +4,7 @@ import type { Employee, Job, School } from '@earlybell/domain/contract/shapes';
 import { spanOf } from '@earlybell/domain/school-time';
 import { apiClient } from '../support/api-client';
 import { HOME, northOfHome, TODAY, ZONE } from '../support/chicago';
+import { NO_HOURS } from '../support/work-day';
 import { startSession, type JobRecord, type Person, type Records } from './records';
 
 type AccountFields = Partial<Employee> & { preferences?: Partial<Preferences> };
@@ -21,18 +22,6 @@ const FIRST_PREFERENCES: Preferences = {
   weekdaysOff: [],
   quietHours: null,
   hiddenSchools: [],
-};
-
-const NO_HOURS: Pick<JobRecord, 'punches' | 'timesheet'> = {
-  punches: [],
-  timesheet: {
-    minutesWorked: 0,
-    status: 'pending',
-    flags: [],
-    editedAt: null,
-    editReason: null,
-    disputeNote: null,
-  },
 };
 
 export function factories(records: Records, send: typeof fetch) {

@@ -4,6 +4,18 @@ import { applyPunch } from '@earlybell/domain/punches';
 import { spanOf } from '@earlybell/domain/school-time';
 import { chicagoTime, HOME, TODAY, ZONE } from './chicago';
 
+export const NO_HOURS: Pick<Assignment, 'punches' | 'timesheet'> = {
+  punches: [],
+  timesheet: {
+    minutesWorked: 0,
+    status: 'pending',
+    flags: [],
+    editedAt: null,
+    editReason: null,
+    disputeNote: null,
+  },
+};
+
 export const madePunch = (type: Punch['type'], time: string) => ({
   id: `${type} ${time}`,
   jobId: 'job',
@@ -38,15 +50,7 @@ export function workDay(punched: string[] = [], fields: Partial<Job> = {}) {
       ...spanOf(schedule, ZONE),
       ...schedule,
     },
-    punches: [],
-    timesheet: {
-      minutesWorked: 0,
-      status: 'pending',
-      flags: [],
-      editedAt: null,
-      editReason: null,
-      disputeNote: null,
-    },
+    ...NO_HOURS,
   };
   return punched
     .map((time, index) => madePunch(index % 2 === 0 ? 'in' : 'out', time))
