@@ -49,7 +49,7 @@ async function readAnswer(route: Route, response: Response): Promise<unknown> {
     throw new Refusal(response.status, error, message, fields);
   }
   if (route.answer === csvFile) {
-    const fileName = /filename="(.+?)"/.exec(
+    const fileName = /filename="?([^";]+)/.exec(
       response.headers.get('Content-Disposition') ?? '',
     )?.[1];
     return csvFile.parse({ fileName, text: await response.text() });
