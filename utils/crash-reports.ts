@@ -38,6 +38,7 @@ export function startCrashReports(): void {
     // A session would carry an IP address, and breadcrumbs hold URLs and what was tapped.
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
+    maxBreadcrumbs: 0,
     // Every key: the library attaches whatever was thrown as metadata.
     redactedKeys: [/./],
     onError: keepPrivate,

@@ -1,10 +1,31 @@
 import { Refusal } from '@earlybell/domain/refusal';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { DispatchContact } from '@/components/contact/dispatch-contact';
 import { Banner } from '@/components/ui/banner';
+import { Sheet } from '@/components/ui/sheet';
 import { worthRetrying } from '@/hooks/api/query-client';
 
 const FOR_DISPATCH_TO_SOLVE = ['not_active', 'already_registered'];
+
+function AskDispatch({
+  message,
+  employeeId,
+}: {
+  message: string;
+  employeeId?: string;
+}): ReactElement {
+  const [open, setOpen] = useState(true);
+  const reopen = { label: 'Call or email', onPress: () => setOpen(true) };
+  return (
+    <>
+      {!open && <Banner tone="danger" message={message} action={reopen} />}
+      <Sheet visible={open} title="Dispatch can help" onClose={() => setOpen(false)}>
+        <Banner tone="danger" message={message} />
+        <DispatchContact employeeId={employeeId} />
+      </Sheet>
+    </>
+  );
+}
 
 interface FormFailureProps {
   form: { failure: Error | null; submit: () => void };
@@ -12,18 +33,12 @@ interface FormFailureProps {
 }
 
 /** Why a form did not go through, with what can be done about it. */
-export function FormFailure({
-  form: { failure, submit },
-  employeeId,
-}: FormFailureProps): ReactElement | null {
+export function FormFailure({ form, employeeId }: FormFailureProps): ReactElement | null {
+  const { failure, submit } = form;
   if (!failure) return null;
+  if (failure instanceof Refusal && FOR_DISPATCH_TO_SOLVE.includes(failure.code)) {
+    return <AskDispatch message={failure.message} employeeId={employeeId} />;
+  }
   const retry = worthRetrying(failure) ? { label: 'Retry', onPress: submit } : undefined;
-  return (
-    <>
-      <Banner tone="danger" message={failure.message} action={retry} />
-      {failure instanceof Refusal && FOR_DISPATCH_TO_SOLVE.includes(failure.code) && (
-        <DispatchContact employeeId={employeeId} />
-      )}
-    </>
-  );
+  return <Banner tone="danger" message={failure.message} action={retry} />;
 }

@@ -8,7 +8,6 @@ import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
 import { useCompleteDeletion } from '@/hooks/api/deletion-requests';
@@ -76,7 +75,6 @@ export function DeletionRequestCard({ request }: { request: DeletionRequest }): 
           <Text variant="strong">{name}</Text>
           <Text variant="caption">{`ID ${employee.employeeId} · Asked ${day}`}</Text>
         </View>
-        {status === 'open' ? <Pill label="Open" tone="info" /> : <Pill label="Done" />}
       </View>
       {status === 'open' && <OpenRequestActions request={request} />}
     </Card>

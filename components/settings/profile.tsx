@@ -34,7 +34,7 @@ export function ProfileCard({ form }: { form: ProfileForm }): ReactElement {
         autoComplete="given-name"
       />
       <FormField {...input} {...inputs.phone} name="phone" />
-      <Text variant="caption">Dispatch can change your last name or email on the roster.</Text>
+      <Text variant="caption">Dispatch can change your last name or email.</Text>
       <FormFailure form={form} />
       {form.formState.isDirty && (
         <Button label="Save profile" busy={form.busy} onPress={form.submit} />

@@ -101,6 +101,20 @@ test('one address gets ten guesses at a last name, and a hundred failures in all
 });
 
 test('200 people in one office register, verify and sign in at the same moment', async () => {
+  // Two hundred real mails would take most of this file's time.
+  const send = vi
+    .spyOn(server.context.codeMail, 'send')
+    .mockImplementation(async ({ to, text }) => {
+      server.mails.push({
+        to,
+        text,
+        html: false,
+        attachments: [],
+        headers: new Map(),
+        headerLines: [],
+      });
+    });
+  onTestFinished(() => send.mockRestore());
   const people = await atOnce(200, async (n) => {
     const { employeeId } = await server.addRosterEntry();
     return { ...applicant, employeeId, email: `new${n}@example.org` };

@@ -5,6 +5,7 @@ import { PermissionStatus } from 'expo-location';
 import { router } from 'expo-router';
 import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
+import { chicagoTime } from '../support/chicago';
 import { setLocationPermission } from './support/native-modules';
 import { api, fillIn, openApp, openedLinks, pass, setAppState, tap } from './support/phone';
 
@@ -44,6 +45,23 @@ test('a link tapped while Sign In is already open leads to its job afterwards', 
   await act(async () => router.navigate(link));
   await signIn(api.addSubstitute());
   expect(app.getPathname()).toBe(link);
+});
+
+test('signing out with a punch still queued warns first', async () => {
+  const ana = api.addSubstitute();
+  const job = api.addAssignment(ana);
+  jest.setSystemTime(Date.parse(chicagoTime('08:00')));
+  await openApp(`/assignments/${job.id}`, ana);
+  await screen.findByRole('button', { name: 'Punch In' });
+  jest.mocked(fetch).mockRejectedValue(new TypeError('Network request failed'));
+  await tap('Punch In');
+
+  await openApp('/settings');
+  await tap('Sign out');
+  expect(await screen.findByText('1 punch has not been sent')).toBeVisible();
+  expect(await keychainToken()).toBe(ana.token);
+  await tap('Sign out anyway');
+  expect(await keychainToken()).toBeNull();
 });
 
 test('Contact opens the dialer, and the mail composer with the employee ID in the subject', async () => {
