@@ -6,7 +6,7 @@ import { and, eq, gt, lte, ne, sql, type SQL, type SQLWrapper } from 'drizzle-or
 import type { SubqueryWithSelection } from 'drizzle-orm/pg-core';
 import { allOf } from '../db/conditions';
 import type { Queryable } from '../db/database';
-import { employees, jobs, payLines, payPeriods, schools, timesheets } from '../db/schema';
+import { employees, jobs, payLines, schools, timesheets } from '../db/schema';
 import { atItsSchool } from '../jobs/job-rows';
 import { byItsSubstitute, isApproved, ofItsJob, within } from '../timesheets/timesheet-filters';
 
