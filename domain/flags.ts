@@ -7,7 +7,7 @@ import { addMinutes, minutesBetween, toInstant, type Instant } from './instant';
 export const PUNCH_OUT_GRACE_MINUTES = 4 * 60;
 const OFF_SCHEDULE_MINUTES = 60;
 const SENT_LATE_MINUTES = 15;
-export const OFF_SITE_MILES = 1;
+const OFF_SITE_MILES = 1;
 const AT_ONCE = toInstant(0);
 
 interface WorkRecord {
