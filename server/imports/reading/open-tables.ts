@@ -1,9 +1,9 @@
 import { read, type CellObject, type WorkBook } from '@e965/xlsx';
 import { limits } from '@earlybell/domain/limits';
 import { Refusal } from '@earlybell/domain/refusal';
-import chardet from 'chardet';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { tooLarge, unreadable } from '../refusals';
 
@@ -21,8 +21,8 @@ export interface Table {
 }
 
 const SEPARATORS = [',', ';', '\t', '|'];
-// Given a free choice, chardet takes a short Western list for Polish and reads Muñoz as Muńoz.
-const OFFICE_ENCODINGS = /^(UTF-.+|ASCII|windows-1252|ISO-8859-1)$/;
+// Given a free choice, a detector can take a short Western list for Polish and read Muñoz as Muńoz.
+const OFFICE_ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252'];
 const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const MOST_UNPACKED_BYTES = 5 * limits.fileBytes;
@@ -51,9 +51,12 @@ const filledRows = (grid: string[][]): Row[] =>
     .filter(({ cells }) => cells.some(Boolean));
 
 function textTables(file: Buffer): Table[] {
-  const encoding = chardet.analyse(file).find(({ name }) => OFFICE_ENCODINGS.test(name));
-  const text = iconv.decode(file, encoding?.name ?? 'utf8').replace(/\r{1,2}\n|\r/g, '\n');
-  if (/^%PDF|\0\0/.test(text)) throw notATable();
+  const { encoding } = chardet.detect(file, {
+    includeEncodings: OFFICE_ENCODINGS,
+    maxBytes: limits.fileBytes,
+  });
+  if (!encoding) throw notATable();
+  const text = iconv.decode(file, encoding).replace(/\r{1,2}\n|\r/g, '\n');
   return SEPARATORS.map((delimiter) => ({
     rows(most) {
       const { data, errors } = Papa.parse<string[]>(text, {

@@ -25,6 +25,7 @@ test.each(
     'bare carriage returns': csv(CLEAN.replaceAll('\n', '\r')),
     'a byte-order mark': csv(`\uFEFF${CLEAN}`),
     'Excel’s Windows encoding': iconv.encode(CLEAN.replaceAll('\n', '\r\n'), 'windows-1252'),
+    'big-endian Unicode': iconv.encode(CLEAN, 'utf16be', { addBOM: true }),
     'Excel’s Unicode text': iconv.encode(CLEAN.replaceAll(',', '\t'), 'utf16'),
     'a title and empty rows': csv('Substitutes, spring 2027', '', CLEAN.replaceAll('\n', '\n,,\n')),
     'a repeated header': csv('ID,Last,First', '00412,Muñoz,Ana', 'ID,Last,First', '00007,Peña,Sam'),
