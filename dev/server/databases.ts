@@ -30,17 +30,35 @@ async function administer(statement: string, values: string[] = []): Promise<pg.
   }
 }
 
-export async function ensureDatabase(url: string, templateUrl?: string): Promise<void> {
+export async function ensureDatabase(
+  url: string,
+  templateUrl?: string,
+  options = '',
+): Promise<void> {
   const { rowCount } = await administer('select from pg_database where datname = $1', [
     nameOf(url),
   ]);
   if (rowCount) return;
   const template = pg.escapeIdentifier(templateUrl ? nameOf(templateUrl) : 'template0');
   await administer(
-    `create database ${pg.escapeIdentifier(nameOf(url))} template ${template} encoding 'UTF8'`,
+    `create database ${pg.escapeIdentifier(nameOf(url))} template ${template} encoding 'UTF8' ${options}`,
   );
 }
 
 export async function dropDatabase(url: string): Promise<void> {
   await administer(`drop database if exists ${pg.escapeIdentifier(nameOf(url))} with (force)`);
+}
+
+/** The addresses of the databases whose suffix starts with this. */
+export async function listDatabases(suffixStart: string): Promise<string[]> {
+  const { rows } = await administer(
+    'select datname from pg_database where starts_with(datname, $1)',
+    [nameOf(databaseUrl(suffixStart))],
+  );
+  return rows.map(({ datname }) => withName(datname));
+}
+
+export async function renameDatabase(url: string, newUrl: string): Promise<void> {
+  const [name, newName] = [url, newUrl].map((each) => pg.escapeIdentifier(nameOf(each)));
+  await administer(`alter database ${name} rename to ${newName}`);
 }

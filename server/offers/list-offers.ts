@@ -1,7 +1,7 @@
 import { id, instant, type PageQuery } from '@earlybell/domain/contract/fields';
 import type { Offer, Page } from '@earlybell/domain/contract/shapes';
 import { toInstant } from '@earlybell/domain/instant';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { argument } from '../db/argument';
@@ -31,6 +31,55 @@ const now = argument('now', 'timestamptz');
 const afterMiles = argument('miles', 'float8');
 const { availability, ...otherFilters } = filters(savedPosting(now));
 
+export const isListed = allOf([
+  leadsItsPosting(now),
+  ...Object.values(otherFilters),
+  sql`(${availability}) <> ${argument('onUnavailableDates', 'boolean')}`,
+]);
+
+type ListOffers = (
+  context: Context,
+  personId: string,
+  query: PageQuery & { onUnavailableDates: boolean },
+) => Promise<Page<Offer>>;
+
+/** Pages through `listed`, which selects the miles, start and id of each job that `isListed`. */
+export function offerLister(statementName: string, listed: SQL): ListOffers {
+  const pageOfIds = sql`lateral (
+    select * from (${listed}) listed
+    where (miles, starts_at, id) >
+      (${afterMiles}, ${argument('startsAt', 'timestamptz')}, ${argument('jobId', 'uuid')})
+    order by miles, starts_at, id
+    limit ${argument('rows', 'int')}) page`;
+
+  const offersPage = prepared((db) =>
+    db
+      .select({ ...postingColumns(now), ...personalColumns(now) })
+      .from(preferences)
+      .crossJoin(pageOfIds)
+      .innerJoin(jobs, eq(jobs.id, sql`page.id`))
+      .innerJoin(schools, atItsSchool)
+      .where(eq(preferences.personId, sql.placeholder('personId')))
+      .orderBy(...nearestFirst.orderBy)
+      .prepare(statementName),
+  );
+
+  return async ({ db, clock }, personId, { cursor, limit, onUnavailableDates }) => {
+    const [miles, startsAt, jobId] = cursor ? nearestFirst.read(cursor) : BEFORE_THE_FIRST;
+    const offers = await offersPage(db).execute({
+      personId,
+      now: clock.now(),
+      onUnavailableDates,
+      miles,
+      startsAt,
+      jobId,
+      rows: limit + 1,
+    });
+    return nearestFirst.page(offers, limit);
+  };
+}
+
+// Each `offset 0` keeps the planner from merging that subquery into one big join.
 const schoolsOutwards = sql`
   select ${schools.id}, ${schools.lat}, ${schools.lng}, ${milesFromHome} miles
   from ${schools} where ${inBoxAroundHome(preferences.maxDistanceMiles)}
@@ -38,47 +87,12 @@ const schoolsOutwards = sql`
 
 const offersAtSchool = sql`
   select ${jobs.id}, ${jobs.startsAt} from ${jobs}
-  where miles >= ${afterMiles} and ${atItsSchool} and ${leadsItsPosting(now)}
-    and ${allOf(Object.values(otherFilters))}
-    and (${availability}) <> ${argument('onUnavailableDates', 'boolean')}
+  where miles >= ${afterMiles} and ${atItsSchool} and ${isListed}
   offset 0`;
 
-// Visits schools from the nearest outwards, and stops once the page is full.
-// Each `offset 0` keeps the planner from merging that subquery into one big join.
-const pageOfIds = sql`lateral (
-  select miles, offered.starts_at, offered.id
-  from (${schoolsOutwards}) ${schools} cross join lateral (${offersAtSchool}) offered
-  where (miles, offered.starts_at, offered.id) >
-    (${afterMiles}, ${argument('startsAt', 'timestamptz')}, ${argument('jobId', 'uuid')})
-  order by miles, offered.starts_at, offered.id
-  limit ${argument('rows', 'int')}) page`;
-
-const offersPage = prepared((db) =>
-  db
-    .select({ ...postingColumns(now), ...personalColumns(now) })
-    .from(preferences)
-    .crossJoin(pageOfIds)
-    .innerJoin(jobs, eq(jobs.id, sql`page.id`))
-    .innerJoin(schools, atItsSchool)
-    .where(eq(preferences.personId, sql.placeholder('personId')))
-    .orderBy(...nearestFirst.orderBy)
-    .prepare('offers_page'),
+/** Visits schools from the nearest outwards, and stops once the page is full. */
+export const listOffers = offerLister(
+  'offers_page',
+  sql`select miles, offered.starts_at, offered.id
+    from (${schoolsOutwards}) ${schools} cross join lateral (${offersAtSchool}) offered`,
 );
-
-export async function listOffers(
-  { db, clock }: Context,
-  personId: string,
-  { cursor, limit, onUnavailableDates }: PageQuery & { onUnavailableDates: boolean },
-): Promise<Page<Offer>> {
-  const [miles, startsAt, jobId] = cursor ? nearestFirst.read(cursor) : BEFORE_THE_FIRST;
-  const offers = await offersPage(db).execute({
-    personId,
-    now: clock.now(),
-    onUnavailableDates,
-    miles,
-    startsAt,
-    jobId,
-    rows: limit + 1,
-  });
-  return nearestFirst.page(offers, limit);
-}
