@@ -9,11 +9,11 @@ function explain(error: unknown): unknown {
   if ('syscall' in error && error.syscall === 'listen') {
     return `The server could not start (${error.message}); set PORT or HOST to a free address.`;
   }
-  if (isDatabaseAway(error)) {
-    return 'PostgreSQL is not answering; start it, or set DATABASE_URL to its address.';
-  }
   if (error instanceof pg.DatabaseError || error.message.startsWith('SASL')) {
     return `PostgreSQL refused (${error.message}); set DATABASE_URL to a user, password and database that it accepts.`;
+  }
+  if (isDatabaseAway(error)) {
+    return 'PostgreSQL is not answering; start it, or set DATABASE_URL to its address.';
   }
   return error;
 }

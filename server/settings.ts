@@ -36,6 +36,11 @@ const fingerprint = z
   .toUpperCase()
   .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be SHA-256 fingerprints like 14:6D:E9:…');
 
+const proxyAddress = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be addresses or ranges like loopback, 10.0.0.5 or 10.0.0.0/24',
+);
+
 const portError = 'must be a port number';
 const phoneError = 'must be a phone number with its area code';
 const senderError = 'must be a sender like Earlybell <jobs@example.org>';
@@ -64,7 +69,7 @@ const settingsSchema = z.object({
     .refine((address) => email.safeParse(address).success, 'must be an email address'),
   SUBJECTS: commaList.default(DEFAULT_SUBJECTS),
   GRADES: commaList.default(DEFAULT_GRADES),
-  TRUSTED_PROXIES: commaList.default(['loopback']),
+  TRUSTED_PROXIES: commaList.pipe(z.array(proxyAddress)).default(['loopback']),
   APP_ID: z.string().default(DEFAULT_APP_ID),
   APPLE_TEAM_ID: z
     .string()

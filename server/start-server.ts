@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { openOutbox, type Outbox } from './alerts/outbox';
 import { startWorker } from './alerts/worker';
 import { createApp } from './app';
 import { closeContext, type Context } from './context';
 import { migrateDatabase } from './db/migrate';
+import { watchForSilence } from './db/watch-for-silence';
 import { startLive, type Live } from './live/start-live';
 
 export interface RunningServer {
@@ -16,9 +17,22 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+// Longer than a proxy keeps an idle connection, or it could send a request just as ours closes.
+const KEEP_ALIVE_MS = 130_000;
+
+/** `close` alone would go on serving a client that keeps its connection busy. */
+async function drain(http: Server): Promise<void> {
+  http.keepAliveTimeout = 1;
+  http.prependListener('request', (_request, response) =>
+    response.setHeader('Connection', 'close'),
+  );
+  await once(http.close(), 'close');
+}
+
 export async function startServer(context: Context, webFolder?: string): Promise<RunningServer> {
   await migrateDatabase(context.db);
-  const http = createServer(createApp(context, webFolder));
+  const stopWatching = watchForSilence(context);
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, webFolder));
   await once(http.listen(context.settings.PORT, context.settings.HOST), 'listening');
   const live = await startLive(context, http);
   const outbox = openOutbox(context);
@@ -29,8 +43,9 @@ export async function startServer(context: Context, webFolder?: string): Promise
     outbox,
     live,
     stop: async () => {
-      await Promise.all([once(http.close(), 'close'), live.stop(), outbox.stop(), stopWorker()]);
+      await Promise.all([drain(http), live.stop(), outbox.stop(), stopWorker()]);
       await closeContext(context);
+      await stopWatching();
     },
   };
 }

@@ -1,24 +1,57 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isDatabaseAway } from './errors';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The pool or a transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
-const CONNECT_TIMEOUT_MS = 5_000;
+export const CONNECT_TIMEOUT_MS = 5_000;
+// A server that is cut off in the middle of a transaction must not keep its locks.
+const ABANDONED_AFTER_MS = 30_000;
 const casing = 'snake_case';
 
+const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
+/**
+ * Drizzle's own transaction on a pool keeps the client for ever when `begin` fails, and throws a
+ * failed `rollback` in place of its cause.
+ */
+async function transact<Result>(
+  pool: pg.Pool,
+  work: (tx: Transaction, connection: Queryable) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await pool.connect();
+  const connection = connections.get(client) ?? drizzle({ client, casing });
+  connections.set(client, connection);
+  let cause: unknown;
+  const rethrowFirst = (error: unknown): never => {
+    throw (cause ??= error);
+  };
+  return connection
+    .transaction((tx) => work(tx, connection).catch(rethrowFirst), config)
+    .catch(rethrowFirst)
+    .finally(() => client.release(isDatabaseAway(cause)));
+}
+
 export function openDatabase(url: string, logger: Logger): Database {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: ABANDONED_AFTER_MS,
+  });
   // Without a listener on the pool and on each client, a dropped connection ends the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) =>
     client.on('error', (err) => logger.warn({ err }, 'Lost a database connection')),
   );
-  return drizzle({ client: pool, casing });
+  const db = drizzle({ client: pool, casing });
+  db.transaction = (work, config) => transact(pool, (tx) => work(tx), config);
+  return db;
 }
 
 /** Builds a prepared statement once for each database that it is asked about. */
@@ -33,18 +66,11 @@ export function prepared<Statement>(
   };
 }
 
-const connections = new WeakMap<pg.PoolClient, Queryable>();
-
 /**
  * A transaction whose `prepared` statements are built once for each connection. `db.transaction`
  * makes a new object every time, and building a statement costs more than running it.
  */
-export async function preparedTransaction<Result>(
+export const preparedTransaction = <Result>(
   db: Database,
   work: (tx: Queryable) => Promise<Result>,
-): Promise<Result> {
-  const client = await db.$client.connect();
-  const connection = connections.get(client) ?? drizzle({ client, casing });
-  connections.set(client, connection);
-  return connection.transaction(() => work(connection)).finally(() => client.release());
-}
+): Promise<Result> => transact(db.$client, (_tx, connection) => work(connection));

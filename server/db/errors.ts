@@ -10,8 +10,9 @@ export function violates(error: unknown, constraint: string): boolean {
   return cause instanceof pg.DatabaseError && cause.constraint === constraint;
 }
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const awayStates = /^(08|53|57)/;
+// SQLSTATE classes: connection exception, refused login, no such database, insufficient resources,
+// operator intervention. Then: read-only, ended for idling, closed to connections.
+const awayStates = /^(08|28|3D|53|57|25006|25P03|55000)/;
 // pg gives these no code.
 const awayMessages =
   /^(Connection terminated|timeout exceeded|Client has encountered|Client was closed)/;

@@ -32,7 +32,8 @@ async function listenOnce(url: string, listener: Listener, stop: AbortSignal): P
     const signal = AbortSignal.any([stop, lost.signal]);
     for await (const beat of every(HEARTBEAT_MS, listen, { signal })) await beat();
   } finally {
-    await client.end();
+    // Not awaited: a line that has gone silent never answers a goodbye.
+    void client.end();
   }
 }
 
