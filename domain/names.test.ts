@@ -7,6 +7,10 @@ test.each([
   ['garcia lopez', 'García-López'],
   [' DeLaCruz ', 'de la Cruz'],
   ['Nguyen', 'Nguyễn'],
+  ['Dang', 'Đặng'],
+  ['Sorensen', 'Sørensen'],
+  ['Walesa', 'Wałęsa'],
+  ['Yilmaz', 'Yılmaz'],
   ['Kaai', 'Kaʻai'],
 ])('%s is the last name %s', (typed, listed) => {
   expect(sameLastName(typed, listed)).toBe(true);

@@ -1,7 +1,8 @@
-const accentsAndPunctuation = /[\u0300-\u036f\s\-\u2010-\u2015'`´‘’ʻʼ]/g;
+const spacesAndPunctuation = /[\s\-\u2010-\u2015'`´‘’ʻʼ]/g;
 
-const bareName = (name: string): string =>
-  name.normalize('NFD').toLowerCase().replace(accentsAndPunctuation, '');
+// In capitals, the Turkish ı is an ordinary I.
+const bareName = (name: string): string => name.toUpperCase().replace(spacesAndPunctuation, '');
 
 /** Ignores letter case, accents, spaces, hyphens and apostrophes. */
-export const sameLastName = (a: string, b: string): boolean => bareName(a) === bareName(b);
+export const sameLastName = (a: string, b: string): boolean =>
+  bareName(a).localeCompare(bareName(b), 'en', { sensitivity: 'base' }) === 0;
