@@ -81,7 +81,7 @@ describe('who could work', () => {
 
   test('“Free and nearby” is nearest first, without the busy, the away and the released', async () => {
     const school = desk.school();
-    const farther = await server.addSubstitute(living(8));
+    const farther = await server.addSubstitute(living(8.2345));
     const nearer = await server.addSubstitute(living(3));
     await server.addAssignment(nearer, { startTime: '15:00', endTime: '17:00' });
     await server.addSubstitute(living(60));
@@ -92,8 +92,8 @@ describe('who could work', () => {
 
     const candidates = await readInPagesOfOne(`/jobs/${job.id}/candidates?`);
     expect(candidates).toMatchObject([
-      { person: { id: nearer.id }, distanceMiles: expect.closeTo(1) },
-      { person: { id: farther.id }, distanceMiles: expect.closeTo(6) },
+      { person: { id: nearer.id }, distanceMiles: 1 },
+      { person: { id: farther.id }, distanceMiles: 6.2 },
     ]);
     expect(JSON.stringify(candidates)).not.toMatch(/lat|lng/i);
   });

@@ -25,8 +25,11 @@ export async function countReach(
   return reach;
 }
 
+// Exact distances from three schools would give away the home base.
+const roughMiles = sql<number>`round(${milesFromHome} * 10) / 10`;
+
 const nearestFirst = keyset<Candidate>([
-  { by: milesFromHome, of: (candidate) => candidate.distanceMiles, schema: z.number() },
+  { by: roughMiles, of: (candidate) => candidate.distanceMiles, schema: z.number() },
   { by: employees.id, of: (candidate) => candidate.person.id, schema: id },
 ]);
 
@@ -45,7 +48,7 @@ export async function listCandidates(
     where ${jobs.id} in ${lineageOf(jobId)} and ${jobs.acceptedBy} is not null`;
 
   const rows = await context.db
-    .select({ person: employeeColumns, distanceMiles: milesFromHome })
+    .select({ person: employeeColumns, distanceMiles: roughMiles })
     .from(schools)
     .innerJoin(preferences, passesFilters(draftPosting(job.subject, [job.date])))
     .innerJoin(employees, activeSubstitute)

@@ -54,6 +54,11 @@ test('a substitute never learns who else took a job', async () => {
   expect(refusal.body).toEqual({ error: 'filled', message: 'Already filled' });
   expect(detail.body).toMatchObject({ status: 'filled', standing: 'filled' });
   expect(JSON.stringify(detail.body)).not.toMatch(new RegExp(`${kim.id}|Okafor`));
+
+  const dispatcher = await server.addDispatcher();
+  await dispatcher.post(`/dispatch/jobs/${job.id}/release`, { reason: 'Okafor is sick' });
+  expect((await ana.get(`/jobs/${job.id}`)).body.cancelReason).toBeNull();
+  expect((await kim.get(`/jobs/${job.id}`)).body.cancelReason).toBe('Okafor is sick');
 });
 
 test('a job that has started can be accepted; one that has ended, or was cancelled, cannot', async () => {

@@ -38,6 +38,8 @@ export async function findOffer(
   const openDays = standing === 'open' ? days : [];
   return {
     ...job,
+    // A reason such as "Kim called in sick" would tell who had the job.
+    cancelReason: holderId === personId ? job.cancelReason : null,
     standing,
     days: days.map(({ id, date, startTime, endTime }) => ({ id, date, startTime, endTime })),
     overlapDate: openDays.find((day) => day.overlaps)?.date ?? null,
