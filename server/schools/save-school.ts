@@ -33,9 +33,12 @@ export async function addSchool({ db }: Context, given: NewSchool): Promise<Disp
 function withChange(school: DispatchSchool, change: SchoolChange): DispatchSchool {
   const { lat, lng, ...details } = change;
   const changed = { ...school, ...details };
+  // A ZIP's centre that is sent back as it was read is still not the school's own position.
+  const untouched =
+    (lat === undefined && lng === undefined) || (lat === school.lat && lng === school.lng);
   const followsAddress = school.approximate && changed.address !== school.address;
-  if (lat === undefined && lng === undefined && !followsAddress) return changed;
-  return { ...changed, ...locateSchool(changed.address, givenPosition(change)) };
+  if (untouched && !followsAddress) return changed;
+  return { ...changed, ...locateSchool(changed.address, untouched ? null : givenPosition(change)) };
 }
 
 export async function changeSchool(

@@ -41,6 +41,12 @@ test('a school without coordinates is approximate, and follows its address', asy
   expect(moved).toMatchObject({ name: EPIC.name, timeZone: 'America/Denver', approximate: true });
 });
 
+test('a ZIP’s centre does not become exact by being read and saved again', async () => {
+  const { body: school } = await dispatch.post(SCHOOLS, EPIC);
+  const renamed = { ...school, name: 'Epic Academy' };
+  expect((await dispatch.patch(`${SCHOOLS}/${school.id}`, renamed)).body).toEqual(renamed);
+});
+
 test('exact coordinates outlast a corrected address, until they are cleared', async () => {
   const { id, lat } = await server.addSchool();
   const path = `${SCHOOLS}/${id}`;
