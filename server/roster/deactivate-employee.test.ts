@@ -1,9 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { chicagoTime, TOMORROW } from '../../test/support/chicago';
 import { serverPerFile } from '../../test/support/server-per-file';
 import type { TestAccount } from '../../test/support/test-server';
 import { employees, jobs } from '../db/schema';
+import { recordHistory } from '../jobs/history';
+import { lockJobs } from '../jobs/job-rows';
 
 const server = serverPerFile();
 
@@ -49,6 +51,27 @@ test('an accept that races a deactivation leaves the job open', async () => {
     await Promise.all([ana.post(`/jobs/${job.id}/accept`), setStatus(dispatch, ana)]);
   }
   expect(await server.db.$count(jobs, eq(jobs.status, 'open'))).toBe(10);
+});
+
+test('a deactivation with a new email does not deadlock with a change to the person’s job', async () => {
+  const [dispatch, ana] = [await server.addDispatcher(), await server.addSubstitute()];
+  const job = await server.addAssignment(ana);
+  const waiting = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const { answer } = await server.db.transaction(async (tx) => {
+    await lockJobs(tx, eq(jobs.id, job.id));
+    const leaving = { rosterStatus: 'inactive', email: 'home@example.org' };
+    const answer = dispatch.patch(`/dispatch/roster/${ana.id}`, leaving);
+    await expect.poll(async () => (await server.db.execute(waiting)).rowCount).toBe(1);
+    await recordHistory(tx, [job.id], {
+      action: 'changed',
+      actorId: ana.id,
+      at: server.clock.now(),
+    });
+    return { answer };
+  });
+  expect(await answer).toMatchObject({ status: 200 });
 });
 
 test('the last active dispatcher cannot be deactivated', async () => {

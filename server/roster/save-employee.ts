@@ -63,8 +63,9 @@ export async function changeEmployee(
   try {
     return await context.db.transaction(async (tx) => {
       const person = await lockEmployee(tx, who.personId);
-      if (email !== undefined) await changeEmail(tx, person, email);
+      // Jobs are locked first: a new email holds up the person's punches, which hold their job.
       if (rosterStatus === 'inactive') await deactivateEmployee(context, tx, who);
+      if (email !== undefined) await changeEmail(tx, person, email);
       const [changed = person] = await tx
         .update(employees)
         .set({ ...details, rosterStatus: rosterStatus ?? person.rosterStatus })
