@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { TODAY, ZONE } from '../test/support/chicago';
 import { addDays } from './calendar-date';
 import {
+  formatClass,
   formatCount,
   formatDate,
   formatDuration,
@@ -33,4 +34,12 @@ test('distances, counts and names read as people write them', () => {
   expect([1, 1800].map((count) => formatCount(count, 'job'))).toEqual(['1 job', '1,800 jobs']);
   expect(formatName({ firstName: 'Ana', lastName: 'Muñoz' })).toBe('Ana Muñoz');
   expect(formatName({ firstName: null, lastName: 'Muñoz' })).toBe('Muñoz');
+});
+
+test('a grade posted as a bare number is called a grade', () => {
+  expect(['7', 'Grade 7', 'Pre-K'].map((grade) => formatClass({ subject: 'Art', grade }))).toEqual([
+    'Art, Grade 7',
+    'Art, Grade 7',
+    'Art, Pre-K',
+  ]);
 });

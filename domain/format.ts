@@ -46,8 +46,12 @@ export const formatMiles = (miles: number): string => `${miles.toFixed(1)} mi`;
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>
   `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
 
+/** An outside program may post a grade as a bare number. */
+export const formatGrade = (grade: string): string =>
+  /^\d+$/.test(grade) ? `Grade ${grade}` : grade;
+
 export const formatClass = (job: { subject: string; grade: string }): string =>
-  `${job.subject}, ${job.grade}`;
+  `${job.subject}, ${formatGrade(job.grade)}`;
 
 export const formatName = (person: { firstName: string | null; lastName: string }): string =>
   person.firstName ? `${person.firstName} ${person.lastName}` : person.lastName;

@@ -1,5 +1,6 @@
 import type { Standing } from '@earlybell/domain/accept';
 import type { Offer } from '@earlybell/domain/contract/shapes';
+import { formatGrade } from '@earlybell/domain/format';
 import type { ReactElement } from 'react';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Pill } from '@/components/ui/pill';
@@ -21,7 +22,7 @@ export function StandingPill({ standing }: { standing: Standing }): ReactElement
 
 export function OfferHero({ offer }: { offer: Offer }): ReactElement {
   return (
-    <HeroCard overline={`${offer.subject} · ${offer.grade}`} title={offer.school.name}>
+    <HeroCard overline={`${offer.subject} · ${formatGrade(offer.grade)}`} title={offer.school.name}>
       <DayAndTimes
         variant="label"
         tone="onHero"

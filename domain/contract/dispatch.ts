@@ -34,7 +34,11 @@ export const newJob = z.object({
 export type NewJob = z.output<typeof newJob>;
 
 export const jobEdit = z
-  .object({ notes: optionalLongText, startTime: wallTime, endTime: wallTime })
+  .object({
+    notes: optionalLongText.nullable().transform((notes) => notes ?? ''),
+    startTime: wallTime,
+    endTime: wallTime,
+  })
   .partial();
 export type JobEdit = z.output<typeof jobEdit>;
 

@@ -1,6 +1,6 @@
 // The inputs that many routes and forms share, each with the words that a person should see.
+import moment from 'moment-timezone';
 import { z } from 'zod';
-import { toInstant } from '../instant';
 import { limits } from '../limits';
 import { toE164 } from '../phone';
 
@@ -46,10 +46,16 @@ export const date = z.iso
 
 export const wallTime = z.iso.time({ precision: -1, error: 'Enter a time, as HH:MM.' });
 
-export const instant = z.iso
-  .datetime({ offset: true, error: 'Enter an ISO 8601 time with its zone.', abort: true })
+const instantError = 'Enter an ISO 8601 time with its zone.';
+const timeWithZone = /^[\d-]+T[\d:.,]+(Z|[+-][01]\d(:?[0-5]\d)?)$/;
+
+// zod's own check refuses forms that other programs write, such as 08:00-06:00 and 08:00:00-0600.
+export const instant = z
+  .string(instantError)
+  .regex(timeWithZone, { error: instantError, abort: true })
   .regex(plausibleYear, { error: 'Enter a year from 1000 to 2999.', abort: true })
-  .transform(toInstant);
+  .transform((time) => moment.utc(time, moment.ISO_8601, true).toISOString())
+  .pipe(z.string(instantError));
 
 const degrees = (most: number, name: string): z.ZodNumber => {
   const error = `Enter a ${name} from -${most} to ${most}.`;

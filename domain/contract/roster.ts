@@ -17,7 +17,7 @@ export const employeeDetails = z.object({
 export const DISPATCHER_NEEDS_EMAIL = 'A dispatcher needs an email address.';
 
 export const newEmployee = employeeDetails
-  .extend({ role: role.default('substitute') })
+  .extend({ role: role.nullish().transform((chosen) => chosen ?? 'substitute') })
   .refine((entry) => entry.role === 'substitute' || entry.email, {
     path: ['email'],
     error: DISPATCHER_NEEDS_EMAIL,

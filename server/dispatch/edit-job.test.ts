@@ -29,6 +29,11 @@ test('after the first punch the notes can change, but not the times', async () =
   expect(await desk.emails('retimed')).toEqual([]);
 });
 
+test('null clears the notes', async () => {
+  const job = await server.addJob({ notes: 'Room 108' });
+  expect((await desk.edit(job, { notes: null })).body.notes).toBe('');
+});
+
 test('times may meet the substitute’s next assignment, but not run into it', async () => {
   const ana = await server.addSubstitute();
   const morning = await server.addAssignment(ana, { endTime: '11:00' });

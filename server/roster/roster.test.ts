@@ -31,6 +31,11 @@ test('an employee ID is text that matches in any letter case', async () => {
   expect(await add(' 00412A ')).toMatchObject({ status: 409, body: { error: 'exists' } });
 });
 
+test('a new entry’s optional fields may be null', async () => {
+  const entry = { employeeId: '7', lastName: 'Lee', firstName: null, email: null, role: null };
+  expect((await dispatch.post(ROSTER, entry)).body).toMatchObject({ ...entry, role: 'substitute' });
+});
+
 test('a dispatcher’s entry always has an email', async () => {
   const entry = { employeeId: 'D2', lastName: 'Okafor', role: 'dispatcher' };
   const refused = {
