@@ -37,6 +37,8 @@ export default {
       spacing: inPixels({ ...spacingSteps, ...spacing }),
       borderRadius: inPixels(radii),
       maxWidth: inPixels(maxWidths),
+      keyframes: { 'pop-in': { from: { transform: 'scale(0.4)' } } },
+      animation: { 'pop-in': 'pop-in 450ms cubic-bezier(0.34, 1.56, 0.64, 1)' },
     },
   },
 } satisfies Config;

@@ -1,24 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { Card } from './card';
+import { Pulse } from './motion';
 
 export function Skeleton({ rows = 3 }: { rows?: number }): ReactElement {
-  const opacity = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
-  }, [opacity]);
-
   return (
-    <Animated.View style={pulse}>
+    <Pulse>
       <View accessible role="progressbar" aria-label="Loading" className="gap-3">
         {Array.from({ length: rows }, (_, row) => (
           <Card key={row} className="flex-row items-center gap-3">
@@ -31,6 +19,6 @@ export function Skeleton({ rows = 3 }: { rows?: number }): ReactElement {
           </Card>
         ))}
       </View>
-    </Animated.View>
+    </Pulse>
   );
 }

@@ -1,38 +1,24 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
 
 import { useAnnouncement } from '@/hooks/device/use-announcement';
 import { hapticSuccess } from '@/utils/haptics';
 
 import { DetailList, type Detail } from './detail-row';
 import { Icon } from './icon';
+import { PopIn } from './motion';
 import { Text } from './text';
 
 function SuccessDisc(): ReactElement {
-  const scale = useSharedValue(0.4);
-  const style = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  useEffect(() => {
-    hapticSuccess();
-    scale.set(
-      withSpring(1, { duration: 450, dampingRatio: 0.55, reduceMotion: ReduceMotion.System }),
-    );
-  }, [scale]);
-
+  useEffect(() => hapticSuccess(), []);
   return (
-    <Animated.View style={style}>
+    <PopIn>
       <View className="rounded-full bg-success-line/60 p-4">
         <View className="h-20 w-20 items-center justify-center rounded-full bg-success">
           <Icon name="checkmark" size={44} tone="inverse" />
         </View>
       </View>
-    </Animated.View>
+    </PopIn>
   );
 }
 
