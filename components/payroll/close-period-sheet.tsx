@@ -1,7 +1,6 @@
 import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import type { ClosePreview } from '@earlybell/domain/contract/payroll';
 import { formatCount, formatDate } from '@earlybell/domain/format';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -9,6 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useClosePayPeriod } from '@/hooks/api/payroll';
 import { hapticSuccess } from '@/utils/haptics';
+import { newId } from '@/utils/new-id';
 import { PayPeriodCard } from './pay-period-card';
 import { PayTotalsRow } from './pay-totals-row';
 
@@ -21,7 +21,7 @@ export function ClosePeriodSheet({
   onClose,
 }: ClosePeriodSheetProps): ReactElement {
   // Made here, so that a second try after a lost reply finds the same period.
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const closing = useClosePayPeriod();
   const { pending } = preview;
 

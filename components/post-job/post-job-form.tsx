@@ -1,5 +1,4 @@
 import type { DispatchJob, Job } from '@earlybell/domain/contract/shapes';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { TimesAndNotes } from '@/components/dispatch-job/times-and-notes';
@@ -13,6 +12,7 @@ import { useJobRecord } from '@/hooks/api/board';
 import { useJobAction } from '@/hooks/api/job-actions';
 import { useNow } from '@/hooks/device/use-now';
 import { useActionForm } from '@/hooks/use-action-form';
+import { newId } from '@/utils/new-id';
 import { AssigneeField } from './assignee-field';
 import { ClassFields } from './class-fields';
 import { DatesField } from './dates-field';
@@ -24,7 +24,7 @@ type PostJobFormProps = { like?: Job; onPosted: (job: DispatchJob) => void };
 
 export function PostJobForm({ like, onPosted }: PostJobFormProps): ReactElement {
   // One id for the life of the form, so that Publish after a lost reply posts nothing new.
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const [assigning, setAssigning] = useState(false);
   const atDesk = useHasSidebar();
   const post = useJobAction('post');

@@ -3,7 +3,6 @@ import { assignmentRoutes } from '@earlybell/domain/contract/assignments';
 import type { Job, Punch } from '@earlybell/domain/contract/shapes';
 import { toInstant } from '@earlybell/domain/instant';
 import { Refusal } from '@earlybell/domain/refusal';
-import { randomUUID } from 'expo-crypto';
 import { refreshAssignments, rememberAssignment } from '@/hooks/api/assignments';
 import { saveCachedCopy } from '@/hooks/api/cached-copy';
 import { callApi } from '@/hooks/api/client';
@@ -15,6 +14,7 @@ import {
   punchKept,
   type QueuedPunch,
 } from '@/store/slices/punch-queue';
+import { newId } from '@/utils/new-id';
 import { erasePunch, readPunches, writePunch } from './stored-punches';
 import { selectPersonId, selectWaiting } from './use-queued-punches';
 
@@ -69,7 +69,7 @@ export async function sendPunches(): Promise<void> {
 /** Resolves once the punch is on disk. Its position and the sending follow by themselves. */
 export async function makePunch(personId: string, job: Job, type: Punch['type']): Promise<void> {
   const at = toInstant(Date.now());
-  const punch = { id: randomUUID(), jobId: job.id, type, at, lat: null, lng: null };
+  const punch = { id: newId(), jobId: job.id, type, at, lat: null, lng: null };
   const queued = { personId, punch, job, refusal: null };
   await keep({ ...queued, locating: true });
   void currentPosition(POSITION_WAIT_MS)

@@ -1,10 +1,10 @@
-import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { z } from 'zod';
 import { dropPushToken, savePushToken } from '@/hooks/api/alerts';
 import { useForeground } from '@/hooks/device/use-foreground';
 import { useOnline } from '@/hooks/device/use-online';
 import { useStoreState } from '@/store';
+import { newId } from '@/utils/new-id';
 import { storedValue } from '@/utils/stored-value';
 import type { Notifier, Permission } from './notifier';
 import type { PushGateway } from './push-gateway';
@@ -15,7 +15,7 @@ async function syncToken(gateway: PushGateway, notifier: Notifier): Promise<unkn
   // Read afresh: on a return from the system's settings, the last answer is out of date.
   if ((await notifier.readPermission()) !== 'granted') return dropPushToken();
   // Where the system issues no token, a random one names this installation to the gateway.
-  const token = (await notifier.deviceToken()) ?? (await storedToken.read()) ?? randomUUID();
+  const token = (await notifier.deviceToken()) ?? (await storedToken.read()) ?? newId();
   await storedToken.write(token);
   await gateway.register(token);
   return savePushToken(token);
