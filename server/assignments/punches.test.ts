@@ -170,4 +170,5 @@ test('work on a cancelled job counts and is flagged, and the job stays cancelled
     job: { status: 'cancelled' },
     timesheet: { minutesWorked: 420, flags: ['conflict'] },
   });
+  expect((await dispatcher.get('/dispatch/timesheets?flagged=true')).body.items).toHaveLength(1);
 });

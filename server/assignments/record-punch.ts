@@ -8,7 +8,7 @@ import { prepared, preparedTransaction } from '../db/database';
 import { violates } from '../db/errors';
 import { jobs, punches, timesheets } from '../db/schema';
 import { announce } from '../live/announce';
-import { summarise } from '../timesheets/refresh-timesheets';
+import { setSummary, summarise } from '../timesheets/refresh-timesheets';
 import { findAssignment, lockAssignment } from './own-assignment';
 
 const given = (name: string): SQL => sql`${sql.placeholder(name)}`;
@@ -35,19 +35,16 @@ const savePunch = prepared((db) => {
   return db
     .with(db.$with('punch').as(punch), db.$with('job').as(job))
     .update(timesheets)
-    .set({
-      status: 'pending',
-      approvedBy: null,
-      minutesWorked: given('minutesWorked'),
-      firstInAt: given('firstInAt'),
-      punchedIn: given('punchedIn'),
-      flaggedFrom: given('flaggedFrom'),
-    })
+    .set({ status: 'pending', approvedBy: null, ...setSummary(given) })
     .where(eq(timesheets.jobId, given('jobId')))
     .prepare('save_punch');
 });
 
-const addPunch = ({ db, clock }: Context, personId: string, made: NewPunch): Promise<Assignment> =>
+const addPunch = (
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  personId: string,
+  made: NewPunch,
+): Promise<Assignment> =>
   preparedTransaction(db, async (tx) => {
     const now = clock.now();
     const key = { personId, jobId: made.jobId };
@@ -67,7 +64,7 @@ const addPunch = ({ db, clock }: Context, personId: string, made: NewPunch): Pro
 
 /** Safe to repeat: an id that is stored already changes nothing, whatever else is sent with it. */
 export async function recordPunch(
-  context: Context,
+  context: Pick<Context, 'db' | 'clock'>,
   personId: string,
   made: NewPunch,
 ): Promise<Assignment> {

@@ -2,7 +2,7 @@ import type { Job, Punch } from '@earlybell/domain/contract/shapes';
 import { firstFlagOnset } from '@earlybell/domain/flags';
 import { isPunchedIn, minutesOf, pairsOf } from '@earlybell/domain/hours';
 import { toInstant } from '@earlybell/domain/instant';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../db/conditions';
 import type { Transaction } from '../db/database';
 import { jobs, schools, timesheets } from '../db/schema';
@@ -47,10 +47,14 @@ export async function openTimesheets(tx: Transaction, days: Job[]): Promise<void
     .values(days.map((day) => ({ jobId: day.id, date: day.date, ...summarise(day, [], null) })));
 }
 
+/** Every derived column, for an update's `set`, so that no writer can leave one behind. */
+export const setSummary = (valueOf: (name: keyof Summary) => SQL): Record<string, SQL> =>
+  Object.fromEntries(derived.map((name) => [name, valueOf(name)]));
+
 const freshColumns = sql.raw(
   derived.map((name) => `"${name}" ${timesheets[name].getSQLType()}`).join(),
 );
-const takeFresh = Object.fromEntries(derived.map((name) => [name, sql.raw(`fresh."${name}"`)]));
+const takeFresh = setSummary((name) => sql.raw(`fresh."${name}"`));
 
 /** Call with the jobs locked, after any change to their times, status, school, punches or note. */
 export async function refreshTimesheets(tx: Transaction, jobIds: string[]): Promise<void> {

@@ -4,13 +4,13 @@ import { spanOf } from '@earlybell/domain/school-time';
 import { hashSync } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
 import { startSession } from '../../server/accounts/sessions';
+import { recordPunch } from '../../server/assignments/record-punch';
 import type { Context } from '../../server/context';
-import { employees, jobs, preferences, punches, schools } from '../../server/db/schema';
+import { employees, jobs, preferences, schools } from '../../server/db/schema';
 import { bookDays } from '../../server/jobs/book-days';
 import { lockJobs } from '../../server/jobs/job-rows';
 import { employeeColumns } from '../../server/roster/employee-rows';
 import { schoolColumns } from '../../server/schools/school-rows';
-import { refreshTimesheets } from '../../server/timesheets/refresh-timesheets';
 import { apiClient } from './api-client';
 import { chicagoTime, HOME, northOfHome, TODAY, ZONE } from './chicago';
 
@@ -116,23 +116,13 @@ export function factories({ db, clock }: Pick<Context, 'db' | 'clock'>, serverUr
     await db.transaction(async (tx) => {
       const days = await lockJobs(tx, eq(jobs.postingId, job.id));
       await bookDays(tx, days, { personId: person.id, actorId: person.id, now: clock.now() });
-      for (const [index, time] of punched.entries()) {
-        const at = chicagoTime(time, job.date);
-        const type = index % 2 === 0 ? 'in' : 'out';
-        await tx.insert(punches).values({
-          id: randomUUID(),
-          jobId: job.id,
-          personId: person.id,
-          source: 'device',
-          type,
-          at,
-          receivedAt: at,
-        });
-      }
-      if (punched.length > 1)
-        await tx.update(jobs).set({ status: 'completed' }).where(eq(jobs.id, job.id));
-      await refreshTimesheets(tx, [job.id]);
     });
+    for (const [index, time] of punched.entries()) {
+      const at = chicagoTime(time, job.date);
+      const type = index % 2 === 0 ? 'in' : 'out';
+      const punch = { id: randomUUID(), jobId: job.id, type, at, lat: null, lng: null } as const;
+      await recordPunch({ db, clock: { now: () => at } }, person.id, punch);
+    }
     return job;
   }
 
