@@ -1,6 +1,6 @@
 import { DEFAULT_APP_ID } from '@earlybell/domain/app-links';
 import { email } from '@earlybell/domain/contract/fields';
-import { toE164 } from '@earlybell/domain/phone';
+import { isDialable } from '@earlybell/domain/phone';
 import { z } from 'zod';
 
 const DEFAULT_SUBJECTS = [
@@ -63,7 +63,7 @@ const settingsSchema = z.object({
     /^https?$/,
     'http://127.0.0.1:13013/cgi-bin/sendsms?username=u&password=p',
   ).optional(),
-  DISPATCH_PHONE: z.string(phoneError).refine((phone) => toE164(phone) !== null, phoneError),
+  DISPATCH_PHONE: z.string(phoneError).refine(isDialable, phoneError),
   DISPATCH_EMAIL: z
     .string('must be an email address')
     .refine((address) => email.safeParse(address).success, 'must be an email address'),

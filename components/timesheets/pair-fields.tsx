@@ -1,5 +1,4 @@
 import type { Job } from '@earlybell/domain/contract/shapes';
-import { MOST_PAIRS } from '@earlybell/domain/contract/timesheets';
 import { formatDate, formatDuration } from '@earlybell/domain/format';
 import { minutesOf } from '@earlybell/domain/hours';
 import type { Instant } from '@earlybell/domain/instant';
@@ -69,7 +68,6 @@ export function PairFields({ form: { control, submit }, job }: PairFieldsProps):
           label="Add a pair"
           icon="add"
           variant="link"
-          disabled={fields.length >= MOST_PAIRS}
           onPress={() => append({ in: '', out: '', was: null })}
         />
         <Text variant="strong" aria-live="polite">

@@ -3,10 +3,11 @@ import { byId, byJobId, id, instant, latitude, longitude, longText, pageQuery } 
 import type { Routes } from './route';
 import { assignment, dispatchAssignment, pageOf, punchTypes } from './shapes';
 
-const when = z.enum(['upcoming', 'past'], 'Use upcoming or past.');
-export type When = z.output<typeof when>;
+const when = z.enum(['upcoming', 'past', 'all'], 'Use upcoming, past or all.');
+/** The two that screens show. */
+export type When = Exclude<z.output<typeof when>, 'all'>;
 
-const assignmentsQuery = pageQuery.extend({ when: when.default('upcoming') });
+const assignmentsQuery = pageQuery.extend({ when: when.default('all') });
 export type AssignmentsQuery = z.output<typeof assignmentsQuery>;
 
 const newPunch = z

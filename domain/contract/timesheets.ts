@@ -3,7 +3,6 @@ import { byJobId, date, id, instant, longText, queryFlag, searchQuery } from './
 import type { Routes } from './route';
 import { dispatchAssignment, pageOf, timesheetStatuses } from './shapes';
 
-export const MOST_PAIRS = 20;
 /** Keeps a bulk approval's body under the size limit, and its locks brief. */
 export const APPROVALS_PER_CALL = 500;
 
@@ -59,12 +58,10 @@ export type Approval = z.output<typeof approval>;
 export const editReason = longText('Say why the hours are changing.');
 
 const punchEdit = z.object({
-  pairs: z
-    .array(
-      z.object({ in: instant, out: instant.nullable().default(null) }),
-      'Send a list of pairs.',
-    )
-    .max(MOST_PAIRS, `A timesheet can have ${MOST_PAIRS} pairs at most.`),
+  pairs: z.array(
+    z.object({ in: instant, out: instant.nullable().default(null) }),
+    'Send a list of pairs.',
+  ),
   reason: editReason,
 });
 export type PunchEdit = z.output<typeof punchEdit>;

@@ -24,6 +24,7 @@ test('Upcoming is soonest first and Past is latest first, for the substitute and
   const hers = `/dispatch/roster/${ana.id}/assignments`;
   expect(await listedDates(ana, '/assignments?when=upcoming')).toEqual(upcoming);
   expect(await listedDates(ana, '/assignments?when=past')).toEqual(past);
+  expect(await listedDates(ana, '/assignments?')).toEqual([...upcoming.toReversed(), ...past]);
   expect(await listedDates(dispatcher, `${hers}?when=upcoming`)).toEqual(upcoming);
   expect(await listedDates(dispatcher, `${hers}?when=past`)).toEqual(past);
 });

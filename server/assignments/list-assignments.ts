@@ -1,4 +1,4 @@
-import type { AssignmentsQuery, When } from '@earlybell/domain/contract/assignments';
+import type { AssignmentsQuery } from '@earlybell/domain/contract/assignments';
 import { id, instant } from '@earlybell/domain/contract/fields';
 import type { Assignment, DispatchAssignment, Job, Page } from '@earlybell/domain/contract/shapes';
 import { PUNCH_OUT_GRACE_MINUTES } from '@earlybell/domain/flags';
@@ -18,10 +18,12 @@ const byStart = [
   { by: jobs.id, of: (job: Job) => job.id, schema: id },
 ];
 
-const orders = { upcoming: keyset(byStart), past: keyset(byStart, 'desc') };
+const latestFirst = keyset(byStart, 'desc');
+const orders = { upcoming: keyset(byStart), past: latestFirst, all: latestFirst };
 
 /** The domain's `isUpcoming`. The bounds on the start change nothing, and let the index seek. */
-function falls(when: When, now: Instant | Placeholder): SQL {
+function falls(when: AssignmentsQuery['when'], now: Instant | Placeholder): SQL {
+  if (when === 'all') return sql`true`;
   const grace = sql.raw(`interval '${PUNCH_OUT_GRACE_MINUTES} minutes'`);
   const upcoming = sql`(${jobs.endsAt} > ${now}
     or (${timesheets.punchedIn} and ${jobs.endsAt} + ${grace} > ${now}))`;
@@ -33,12 +35,12 @@ function falls(when: When, now: Instant | Placeholder): SQL {
 // Every phone asks for the first pages when it opens. Later pages are rare.
 const firstPages = prepared((db) => {
   // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives it
-  const firstPage = (when: When) =>
+  const firstPage = (when: AssignmentsQuery['when']) =>
     selectOwn(db, falls(when, sql.placeholder('now')))
       .orderBy(...orders[when].orderBy)
       .limit(sql.placeholder('rows'))
       .prepare(`${when}_assignments`);
-  return { upcoming: firstPage('upcoming'), past: firstPage('past') };
+  return { upcoming: firstPage('upcoming'), past: firstPage('past'), all: firstPage('all') };
 });
 
 export async function listAssignments(

@@ -24,7 +24,10 @@ export function assignmentHandlers(records: Records) {
       const upcoming = query.when === 'upcoming';
       const items = heldBy(records, me)
         .map((job) => toAssignment(job, me))
-        .filter((assignment) => isUpcoming(assignment, records.now()) === upcoming);
+        .filter(
+          (assignment) =>
+            query.when === 'all' || isUpcoming(assignment, records.now()) === upcoming,
+        );
       return onePage(upcoming ? items : items.reverse());
     }),
 
