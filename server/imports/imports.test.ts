@@ -85,6 +85,19 @@ test('a status column reactivates and deactivates substitutes, but leaves dispat
   expect(await server.db.select().from(jobs)).toMatchObject([{ status: 'open' }]);
 });
 
+test('an erased email comes back only when its owner is hired again', async () => {
+  await (await server.addSubstitute({ employeeId: 'A1' })).post('/deletion-requests');
+  const [request] = (await dispatch.get('/dispatch/deletion-requests')).body.items;
+  await dispatch.post(`/dispatch/deletion-requests/${request.id}/complete`);
+  const emailAfter = async (status: string) => {
+    await importRoster(csv('ID,Last,Email,Status', `A1,Lee,ana@example.org,${status}`));
+    return (await roster())[0]?.email;
+  };
+
+  expect(await emailAfter('')).toBeNull();
+  expect(await emailAfter('Active')).toBe('ana@example.org');
+});
+
 test('a file with unknown titles is refused until its columns are chosen', async () => {
   const file = csv('Kennung,Nachname', '007,Lee');
   expect(await importRoster(file)).toMatchObject({

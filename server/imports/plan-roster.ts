@@ -1,9 +1,9 @@
 import type { RowProblem } from '@earlybell/domain/contract/imports';
 import type { Employee } from '@earlybell/domain/contract/shapes';
 import { formatCount, formatName } from '@earlybell/domain/format';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
-import { employees } from '../db/schema';
+import { deletionRequests, employees } from '../db/schema';
 import { deactivateAll } from '../roster/deactivate-employee';
 import { employeeColumns } from '../roster/employee-rows';
 import { inBatches, type Importer, type Plan } from './plan';
@@ -17,6 +17,11 @@ async function findEntries(tx: Transaction, employeeIds: string[]): Promise<Map<
     .from(employees)
     .where(sql`lower(${employees.employeeId}) = any(${lowerCaseIds})`);
   return new Map(entries.map((entry) => [rosterFormat.identity.of(entry), entry]));
+}
+
+async function findErasedIds(tx: Transaction): Promise<Set<string>> {
+  const done = await tx.select().from(deletionRequests).where(eq(deletionRequests.status, 'done'));
+  return new Set(done.map(({ personId }) => personId));
 }
 
 const differs = (entry: Employee, row: RosterRow): boolean =>
@@ -60,6 +65,7 @@ export async function planRoster(
   const updated: RosterRow[] = [];
   const leavingIds: string[] = [];
   const problems: RowProblem[] = [];
+  const erasedIds = await findErasedIds(tx);
   let returning = 0;
 
   for (const batch of inBatches(rows)) {
@@ -67,9 +73,13 @@ export async function planRoster(
       tx,
       batch.map(({ item }) => item.employeeId),
     );
-    for (const { row, item } of batch) {
-      const entry = entries.get(rosterFormat.identity.of(item));
-      const newStatus = item.rosterStatus !== entry?.rosterStatus && item.rosterStatus;
+    for (const { row, item: read } of batch) {
+      const entry = entries.get(rosterFormat.identity.of(read));
+      const newStatus = read.rosterStatus !== entry?.rosterStatus && read.rosterStatus;
+      // The office's file still has the email of someone whose data was deleted.
+      const staysErased =
+        entry?.rosterStatus === 'inactive' && !newStatus && erasedIds.has(entry.id);
+      const item = staysErased ? { ...read, email: null } : read;
       if (!entry) {
         added.push(item);
       } else if (newStatus === 'inactive' && entry.role === 'dispatcher') {
