@@ -2,8 +2,9 @@ import { channels, type Job, type NoticeKind } from '@earlybell/domain/contract/
 import type { Instant } from '@earlybell/domain/instant';
 import { and, sql, type SQL } from 'drizzle-orm';
 import { channelsSetUp, type Context } from '../context';
+import { argument } from '../db/argument';
 import { isAmong, isAnyOf } from '../db/conditions';
-import type { Queryable, Transaction } from '../db/database';
+import { prepared, type Queryable, type Transaction } from '../db/database';
 import { employees, jobs, messages, preferences, schools } from '../db/schema';
 import { atItsSchool } from '../jobs/job-rows';
 import { activeSubstitute, isOpen, matches, milesFromHome } from '../jobs/matching';
@@ -80,23 +81,27 @@ export async function queueNotices(
   await wakeOutbox(tx);
 }
 
-/** Drops the unsent alerts of those of the days' postings that have no open day left. */
-export async function dropStaleAlerts(
-  db: Queryable,
-  days: Pick<Job, 'postingId'>[],
-  now: Instant,
-): Promise<void> {
+const deleteStaleAlerts = prepared((db) => {
   const gone = db
     .select({ id: jobs.postingId })
     .from(jobs)
-    .where(isAnyOf(jobs.postingId, postingIdsOf(days)))
+    .where(sql`${jobs.postingId} = any(${argument('postingIds', 'uuid[]')})`)
     .groupBy(jobs.postingId)
-    .having(sql`not bool_or(${isOpen(jobs, now)})`);
+    .having(sql`not bool_or(${isOpen(jobs, argument('now', 'timestamptz'))})`);
   // Accept never waits for a sender, which checks the job again for the rows that it holds.
   const unsent = db
     .select({ id: messages.id })
     .from(messages)
     .where(and(isJobAlert, isPending, isAmong(messages.jobId, gone)))
     .for('update', { skipLocked: true });
-  await db.delete(messages).where(isAmong(messages.id, unsent));
+  return db.delete(messages).where(isAmong(messages.id, unsent)).prepare('drop_stale_alerts');
+});
+
+/** Drops the unsent alerts of those of the days' postings that have no open day left. */
+export async function dropStaleAlerts(
+  db: Queryable,
+  days: Pick<Job, 'postingId'>[],
+  now: Instant,
+): Promise<void> {
+  await deleteStaleAlerts(db).execute({ postingIds: postingIdsOf(days), now });
 }

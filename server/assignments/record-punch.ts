@@ -4,7 +4,7 @@ import { applyPunch } from '@earlybell/domain/punches';
 import { notFound, Refusal } from '@earlybell/domain/refusal';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { prepared, preparedTransaction } from '../db/database';
+import { prepared } from '../db/database';
 import { violates } from '../db/errors';
 import { jobs, punches, timesheets } from '../db/schema';
 import { announce } from '../live/announce';
@@ -45,7 +45,7 @@ const addPunch = (
   personId: string,
   made: NewPunch,
 ): Promise<Assignment> =>
-  preparedTransaction(db, async (tx) => {
+  db.transaction(async (tx) => {
     const now = clock.now();
     const key = { personId, jobId: made.jobId };
     const before = await lockAssignment(tx, key, now);

@@ -5,4 +5,4 @@ import { sql, type SQL } from 'drizzle-orm';
  * For a prepared statement that takes longer to plan than to run.
  */
 export const argument = (name: string, type: string): SQL =>
-  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;

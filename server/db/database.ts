@@ -1,3 +1,4 @@
+import { sql, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -15,6 +16,7 @@ const ABANDONED_AFTER_MS = 30_000;
 const casing = 'snake_case';
 
 const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
+const connectionOf = new WeakMap<Queryable, Queryable>();
 
 /**
  * Drizzle's own transaction on a pool keeps the client for ever when `begin` fails, and throws a
@@ -22,7 +24,7 @@ const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
  */
 async function transact<Result>(
   pool: pg.Pool,
-  work: (tx: Transaction, connection: Queryable) => Promise<Result>,
+  work: (tx: Transaction) => Promise<Result>,
   config?: PgTransactionConfig,
 ): Promise<Result> {
   const client = await pool.connect();
@@ -33,7 +35,10 @@ async function transact<Result>(
     throw (cause ??= error);
   };
   return connection
-    .transaction((tx) => work(tx, connection).catch(rethrowFirst), config)
+    .transaction((tx) => {
+      connectionOf.set(tx, connection);
+      return work(tx).catch(rethrowFirst);
+    }, config)
     .catch(rethrowFirst)
     .finally(() => client.release(isDatabaseAway(cause)));
 }
@@ -50,27 +55,35 @@ export function openDatabase(url: string, logger: Logger): Database {
     client.on('error', (err) => logger.warn({ err }, 'Lost a database connection')),
   );
   const db = drizzle({ client: pool, casing });
-  db.transaction = (work, config) => transact(pool, (tx) => work(tx), config);
+  db.transaction = (work, config) => transact(pool, work, config);
   return db;
 }
 
-/** Builds a prepared statement once for each database that it is asked about. */
+/**
+ * Building and planning a statement cost more than running it. This does both once for the pool,
+ * and once for each connection that a transaction runs it on.
+ */
 export function prepared<Statement>(
   build: (db: Queryable) => Statement,
 ): (db: Queryable) => Statement {
   const statements = new WeakMap<Queryable, Statement>();
-  return (db) => {
+  return (asked) => {
+    const db = connectionOf.get(asked) ?? asked;
     const statement = statements.get(db) ?? build(db);
     statements.set(db, statement);
     return statement;
   };
 }
 
-/**
- * A transaction whose `prepared` statements are built once for each connection. `db.transaction`
- * makes a new object every time, and building a statement costs more than running it.
- */
-export const preparedTransaction = <Result>(
-  db: Database,
-  work: (tx: Queryable) => Promise<Result>,
-): Promise<Result> => transact(db.$client, (_tx, connection) => work(connection));
+/** Prepares a write that is in plain SQL. Drizzle prepares only what its builders make. */
+export const preparedWrite = (
+  name: string,
+  write: SQL,
+): ((db: Queryable) => { execute(values: Record<string, unknown>): Promise<unknown> }) =>
+  prepared((db) =>
+    db
+      .with(db.$with('written', {}).as(write))
+      .select({})
+      .from(sql`(select) one_row`)
+      .prepare(name),
+  );

@@ -8,6 +8,7 @@ import { notFound, Refusal } from '@earlybell/domain/refusal';
 import express, { Router, type Request, type Response } from 'express';
 import { findCaller, type Caller } from '../accounts/sessions';
 import type { Context } from '../context';
+import { JsonText } from '../db/json';
 import type { CsvDownload, Endpoint } from './endpoint';
 import { sendCsv } from './send-csv';
 
@@ -44,6 +45,8 @@ async function readInput(route: Route, request: Request, response: Response): Pr
 async function send(route: Route, answer: unknown, response: Response): Promise<void> {
   if (route.answer === csvFile) {
     await sendCsv(answer as CsvDownload, response);
+  } else if (answer instanceof JsonText) {
+    response.type('json').send(Buffer.from(answer.text));
   } else if (route.answer) {
     response.json(answer);
   } else {

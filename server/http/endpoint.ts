@@ -2,6 +2,7 @@ import type { Answer, ParsedInput, Route } from '@earlybell/domain/contract/rout
 import type { CsvFile } from '@earlybell/domain/contract/shapes';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
+import type { JsonText } from '../db/json';
 
 interface Circumstances {
   context: Context;
@@ -19,7 +20,8 @@ export interface CsvDownload {
   text: string | AsyncIterable<string>;
 }
 
-type Reply<R extends Route> = Answer<R> extends CsvFile ? CsvDownload : Answer<R>;
+type Reply<R extends Route> =
+  Answer<R> extends CsvFile ? CsvDownload : Answer<R> | JsonText<Answer<R>>;
 
 export interface Endpoint {
   route: Route;

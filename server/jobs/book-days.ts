@@ -1,16 +1,47 @@
 import { firstOverlap, overlapRefusal } from '@earlybell/domain/accept';
-import { addDays, type CalendarDate } from '@earlybell/domain/calendar-date';
+import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import type { Job } from '@earlybell/domain/contract/shapes';
-import { toInstant, type Instant } from '@earlybell/domain/instant';
-import { and, gte, not } from 'drizzle-orm';
+import { addMinutes, type Instant } from '@earlybell/domain/instant';
+import { and, gte, not, sql } from 'drizzle-orm';
 import { dropStaleAlerts } from '../alerts/queue-alerts';
-import { isAnyOf } from '../db/conditions';
-import type { Transaction } from '../db/database';
+import { argument } from '../db/argument';
+import { prepared, type Transaction } from '../db/database';
 import { jobs } from '../db/schema';
 import { announce } from '../live/announce';
 import { openTimesheets } from '../timesheets/refresh-timesheets';
 import { recordHistory } from './history';
 import { heldBy } from './job-rows';
+
+// A job ends on the day it starts, and the longest day has 25 hours.
+const LONGEST_JOB_MINUTES = 25 * 60;
+
+const isGiven = sql`${jobs.id} = any(${argument('jobIds', 'uuid[]')})`;
+
+const otherAssignments = prepared((db) =>
+  db
+    .select({ startsAt: jobs.startsAt, endsAt: jobs.endsAt })
+    .from(jobs)
+    .where(
+      and(
+        heldBy(argument('personId', 'uuid')),
+        gte(jobs.startsAt, argument('since', 'timestamptz')),
+        not(isGiven),
+      ),
+    )
+    .prepare('other_assignments'),
+);
+
+const fillJobs = prepared((db) =>
+  db
+    .update(jobs)
+    .set({
+      status: 'filled',
+      acceptedBy: argument('personId', 'uuid'),
+      acceptedAt: argument('now', 'timestamptz'),
+    })
+    .where(isGiven)
+    .prepare('fill_jobs'),
+);
 
 /** The first date on which `days`, which are in date order, run into another job of the person's. */
 export async function findOverlapDate(
@@ -20,18 +51,11 @@ export async function findOverlapDate(
 ): Promise<CalendarDate | undefined> {
   const [first] = days;
   if (!first) return undefined;
-  // A job lasts a day at most, so older ones are out of reach in any zone.
-  const recent = gte(jobs.startsAt, toInstant(addDays(first.date, -2)));
-  const others = not(
-    isAnyOf(
-      jobs.id,
-      days.map((day) => day.id),
-    ),
-  );
-  const assignments = await tx
-    .select({ startsAt: jobs.startsAt, endsAt: jobs.endsAt })
-    .from(jobs)
-    .where(and(heldBy(personId), recent, others));
+  const assignments = await otherAssignments(tx).execute({
+    personId,
+    since: addMinutes(first.startsAt, -LONGEST_JOB_MINUTES),
+    jobIds: days.map((day) => day.id),
+  });
   return firstOverlap(days, assignments)?.date;
 }
 
@@ -56,10 +80,7 @@ export async function bookDays(
   if (overlapDate) throw overlapRefusal(overlapDate, bySelf ? 'your' : 'their');
 
   const jobIds = days.map((day) => day.id);
-  await tx
-    .update(jobs)
-    .set({ status: 'filled', acceptedBy: personId, acceptedAt: now })
-    .where(isAnyOf(jobs.id, jobIds));
+  await fillJobs(tx).execute({ jobIds, personId, now });
   await openTimesheets(tx, days);
   await recordHistory(tx, jobIds, {
     action: bySelf ? 'accepted' : 'assigned',

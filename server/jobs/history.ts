@@ -1,20 +1,26 @@
 import type { HistoryEntry } from '@earlybell/domain/contract/board';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { Queryable, Transaction } from '../db/database';
+import { argument } from '../db/argument';
+import { preparedWrite, type Queryable, type Transaction } from '../db/database';
 import { employees, jobHistory, jobs } from '../db/schema';
 import { nameColumns } from './job-rows';
+
+const insertEntries = preparedWrite(
+  'record_history',
+  sql`insert into ${jobHistory} (job_id, action, actor_id, person_id, detail, at)
+    select unnest(${argument('jobIds', 'uuid[]')}), ${argument('action', 'job_action')},
+      ${argument('actorId', 'uuid')}, ${argument('personId', 'uuid')},
+      ${argument('detail', 'text')}, ${argument('at', 'timestamptz')}`,
+);
 
 /** The same entry on each job. The ids go as one parameter, since a snow day has thousands. */
 export async function recordHistory(
   tx: Transaction,
   jobIds: string[],
-  { action, actorId, personId, detail, at }: Omit<typeof jobHistory.$inferInsert, 'jobId'>,
+  entry: Omit<typeof jobHistory.$inferInsert, 'jobId'>,
 ): Promise<void> {
-  await tx.execute(sql`
-    insert into ${jobHistory} (job_id, action, actor_id, person_id, detail, at)
-    select unnest(${sql.param(jobIds)}::uuid[]),
-      ${action}, ${actorId}, ${personId ?? null}, ${detail ?? null}, ${at}`);
+  await insertEntries(tx).execute({ jobIds, personId: null, detail: null, ...entry });
 }
 
 /** The ids of a job and of the released jobs that it descends from. */

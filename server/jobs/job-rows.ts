@@ -35,7 +35,7 @@ export const nameColumns = { lastName: employees.lastName, firstName: employees.
 export const atItsSchool = eq(schools.id, jobs.schoolId);
 
 /** The jobs that take up a person's time. A cancelled one keeps their name but frees the time. */
-export const heldBy = (personId: string): SQL =>
+export const heldBy = (personId: string | SQL): SQL =>
   sql`(${jobs.acceptedBy} = ${personId} and ${jobs.status} <> 'cancelled')`;
 
 export interface LockedJob extends Job {

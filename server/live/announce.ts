@@ -1,6 +1,6 @@
 // A change is announced inside its transaction, so every process hears of it only if it commits.
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../db/database';
+import { prepared, type Queryable } from '../db/database';
 
 export const CHANGES_CHANNEL = 'earlybell_changes';
 
@@ -18,8 +18,15 @@ export interface JobsChange {
 export type Change =
   JobsChange | { kind: 'sessions_ended'; personId: string } | { kind: 'messages' };
 
+const notification = prepared((db) =>
+  db
+    .select({})
+    .from(sql`pg_notify(${CHANGES_CHANNEL}, ${sql.placeholder('payload')})`)
+    .prepare('notify'),
+);
+
 async function notify(db: Queryable, change: Change): Promise<void> {
-  await db.execute(sql`select pg_notify(${CHANGES_CHANNEL}, ${JSON.stringify(change)})`);
+  await notification(db).execute({ payload: JSON.stringify(change) });
 }
 
 export async function announce(db: Queryable, change: JobsChange): Promise<void> {

@@ -1,7 +1,8 @@
 import type { Filter, MissingJobs } from '@earlybell/domain/contract/offers';
 import { distanceRange } from '@earlybell/domain/contract/preferences';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
+import { countWhere } from '../db/aggregates';
 import { argument } from '../db/argument';
 import { allOf } from '../db/conditions';
 import { prepared } from '../db/database';
@@ -22,13 +23,19 @@ const now = argument('now', 'timestamptz');
 const reach = argument('miles', 'int');
 const conditions = Object.entries(filters(savedPosting(now)));
 
+// A column for each filter. `offset 0` has each one judged once, and not again for every count.
+const postingsInReach = sql`lateral (
+  select ${sql.join(
+    conditions.map(([name, passes]) => sql`${passes} as ${sql.identifier(name)}`),
+    sql`, `,
+  )}
+  from ${schools} join ${jobs} on ${atItsSchool} and ${leadsItsPosting(now)}
+  where ${inBoxAroundHome(reach)} and ${milesFromHome} <= ${reach}
+  offset 0) passes`;
+
 /** Counts the postings that fail this filter and no other, or that fail none. */
-const countFailing = (filter?: Filter): SQL<number> => {
-  const outcomes = conditions.map(([name, passes]) =>
-    name === filter ? sql`not (${passes})` : passes,
-  );
-  return sql`count(*) filter (where ${allOf(outcomes)})`.mapWith(Number);
-};
+const countFailing = (filter?: Filter): SQL<number> =>
+  countWhere(allOf(conditions.map(([name]) => sql.raw(`passes.${name} is ${name !== filter}`))));
 
 const countsInReach = prepared((db) =>
   db
@@ -40,8 +47,7 @@ const countsInReach = prepared((db) =>
       availability: countFailing('availability'),
     })
     .from(preferences)
-    .innerJoin(schools, sql`${inBoxAroundHome(reach)} and ${milesFromHome} <= ${reach}`)
-    .innerJoin(jobs, and(atItsSchool, leadsItsPosting(now)))
+    .crossJoin(postingsInReach)
     .where(eq(preferences.personId, sql.placeholder('personId')))
     .prepare('missing_jobs'),
 );

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { argument } from '../db/argument';
 import { allOf } from '../db/conditions';
 import { prepared } from '../db/database';
+import { asJson, pageAsJson, type JsonText } from '../db/json';
 import { keyset } from '../db/keyset';
 import { jobs, preferences, schools } from '../db/schema';
 import { atItsSchool } from '../jobs/job-rows';
@@ -19,10 +20,17 @@ import {
 } from '../jobs/matching';
 import { personalColumns, postingColumns } from './offer-rows';
 
-const nearestFirst = keyset<Offer & { distanceMiles: number }>([
-  { by: sql`page.miles`, of: (offer) => offer.distanceMiles, schema: z.number() },
-  { by: sql`page.starts_at`, of: (offer) => offer.startsAt, schema: instant },
-  { by: sql`page.id`, of: (offer) => offer.id, schema: id },
+const place = {
+  miles: sql<number>`miles`,
+  // Only the last row's is parsed, for the cursor.
+  startsAt: sql<string>`${jobs.startsAt}`,
+  id: sql<string>`${jobs.id}`,
+};
+
+const nearestFirst = keyset<{ miles: number; startsAt: string; id: string }>([
+  { by: place.miles, of: (row) => row.miles, schema: z.number() },
+  { by: place.startsAt, of: (row) => toInstant(row.startsAt), schema: instant },
+  { by: place.id, of: (row) => row.id, schema: id },
 ]);
 
 const BEFORE_THE_FIRST = [-1, toInstant(0), null];
@@ -37,27 +45,32 @@ export const isListed = allOf([
   sql`(${availability}) <> ${argument('onUnavailableDates', 'boolean')}`,
 ]);
 
+const offer = asJson({
+  ...postingColumns(now),
+  ...personalColumns(now),
+  distanceMiles: place.miles,
+});
+
 type ListOffers = (
   context: Context,
   personId: string,
   query: PageQuery & { onUnavailableDates: boolean },
-) => Promise<Page<Offer>>;
+) => Promise<JsonText<Page<Offer>>>;
 
-/** Pages through `listed`, which selects the miles, start and id of each job that `isListed`. */
+/** Pages through `listed`, which selects each job that `isListed`, with its `miles`. */
 export function offerLister(statementName: string, listed: SQL): ListOffers {
-  const pageOfIds = sql`lateral (
+  const pageOfJobs = sql`lateral (
     select * from (${listed}) listed
     where (miles, starts_at, id) >
       (${afterMiles}, ${argument('startsAt', 'timestamptz')}, ${argument('jobId', 'uuid')})
     order by miles, starts_at, id
-    limit ${argument('rows', 'int')}) page`;
+    limit ${argument('rows', 'int')}) ${jobs}`;
 
   const offersPage = prepared((db) =>
     db
-      .select({ ...postingColumns(now), ...personalColumns(now) })
+      .select({ ...place, json: offer })
       .from(preferences)
-      .crossJoin(pageOfIds)
-      .innerJoin(jobs, eq(jobs.id, sql`page.id`))
+      .crossJoin(pageOfJobs)
       .innerJoin(schools, atItsSchool)
       .where(eq(preferences.personId, sql.placeholder('personId')))
       .orderBy(...nearestFirst.orderBy)
@@ -75,7 +88,7 @@ export function offerLister(statementName: string, listed: SQL): ListOffers {
       jobId,
       rows: limit + 1,
     });
-    return nearestFirst.page(offers, limit);
+    return pageAsJson(nearestFirst.page(offers, limit));
   };
 }
 
@@ -86,13 +99,13 @@ const schoolsOutwards = sql`
   order by miles offset 0`;
 
 const offersAtSchool = sql`
-  select ${jobs.id}, ${jobs.startsAt} from ${jobs}
+  select * from ${jobs}
   where miles >= ${afterMiles} and ${atItsSchool} and ${isListed}
   offset 0`;
 
 /** Visits schools from the nearest outwards, and stops once the page is full. */
 export const listOffers = offerLister(
   'offers_page',
-  sql`select miles, offered.starts_at, offered.id
+  sql`select miles, offered.*
     from (${schoolsOutwards}) ${schools} cross join lateral (${offersAtSchool}) offered`,
 );

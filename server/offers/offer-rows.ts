@@ -1,15 +1,13 @@
 import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import type { Offer } from '@earlybell/domain/contract/shapes';
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { asJson } from '../db/json';
 import { jobs, preferences } from '../db/schema';
 import { jobColumns } from '../jobs/job-rows';
 import { day, fromOpenDays, milesFromHome, type JobsTable, type Now } from '../jobs/matching';
 
 const held = alias(jobs, 'held');
-
-export const inPostingOf = (jobId: string | Placeholder): SQL =>
-  sql`${jobs.postingId} = (select ${day.postingId} from ${jobs} ${day} where ${day.id} = ${jobId})`;
 
 /** The job runs into an assignment of the owner of the joined row of `preferences`. */
 export const overlapsAssignment = (job: JobsTable): SQL<boolean> => sql`exists (
@@ -18,8 +16,8 @@ export const overlapsAssignment = (job: JobsTable): SQL<boolean> => sql`exists (
     and ${held.startsAt} > ${job.startsAt} - interval '25 hours'
     and ${held.startsAt} < ${job.endsAt} and ${held.endsAt} > ${job.startsAt})`;
 
-const dayJson = (job: JobsTable): SQL => sql`json_build_object('id', ${job.id}, 'date', ${job.date},
-  'startTime', left(${job.startTime}::text, 5), 'endTime', left(${job.endTime}::text, 5))`;
+const dayJson = ({ id, date, startTime, endTime }: JobsTable): SQL =>
+  sql`${asJson({ id, date, startTime, endTime })}::json`;
 
 type PostingColumns = typeof jobColumns & {
   openedAt: typeof jobs.openedAt;

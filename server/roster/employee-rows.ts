@@ -1,7 +1,7 @@
 import type { Employee } from '@earlybell/domain/contract/shapes';
 import { notFound } from '@earlybell/domain/refusal';
 import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Transaction } from '../db/database';
+import { prepared, type Transaction } from '../db/database';
 import { employees } from '../db/schema';
 
 /** Selects an `Employee`. */
@@ -20,16 +20,21 @@ export const employeeColumns = {
 export const hasEmployeeId = (employeeId: string): SQL =>
   sql`lower(${employees.employeeId}) = lower(${employeeId})`;
 
+const lockedEmployee = prepared((db) =>
+  db
+    .select(employeeColumns)
+    .from(employees)
+    .where(eq(employees.id, sql.placeholder('personId')))
+    .for('no key update')
+    .prepare('lock_employee'),
+);
+
 /**
  * Lets one change to a person's account or schedule run at a time.
  * To rule out deadlocks, take it before any lock on a job.
  */
 export async function lockEmployee(tx: Transaction, personId: string): Promise<Employee> {
-  const [employee] = await tx
-    .select(employeeColumns)
-    .from(employees)
-    .where(eq(employees.id, personId))
-    .for('no key update');
+  const [employee] = await lockedEmployee(tx).execute({ personId });
   if (!employee) throw notFound('employee');
   return employee;
 }

@@ -1,5 +1,6 @@
 import type { Punch } from '@earlybell/domain/contract/shapes';
 import { sql } from 'drizzle-orm';
+import { argument } from '../db/argument';
 import { prepared, type Queryable } from '../db/database';
 import { punches } from '../db/schema';
 
@@ -20,7 +21,7 @@ const punchesOfJobs = prepared((db) =>
   db
     .select({ jobId: punches.jobId, punch: punchColumns })
     .from(punches)
-    .where(sql`${punches.jobId} = any(${sql.placeholder('jobIds')})`)
+    .where(sql`${punches.jobId} = any(${argument('jobIds', 'uuid[]')})`)
     .orderBy(punches.at, punches.sequence)
     .prepare('punches_of_jobs'),
 );

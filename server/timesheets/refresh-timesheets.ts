@@ -3,8 +3,9 @@ import { firstFlagOnset } from '@earlybell/domain/flags';
 import { isPunchedIn, minutesOf, pairsOf } from '@earlybell/domain/hours';
 import { toInstant } from '@earlybell/domain/instant';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { isAnyOf } from '../db/conditions';
-import type { Transaction } from '../db/database';
+import { preparedWrite, type Transaction } from '../db/database';
 import { jobs, schools, timesheets } from '../db/schema';
 import { atItsSchool, jobColumns } from '../jobs/job-rows';
 import { loadPunches } from './punch-rows';
@@ -41,12 +42,6 @@ export function summarise(job: Job, punches: Punch[], disputeNote: string | null
   };
 }
 
-export async function openTimesheets(tx: Transaction, days: Job[]): Promise<void> {
-  await tx
-    .insert(timesheets)
-    .values(days.map((day) => ({ jobId: day.id, date: day.date, ...summarise(day, [], null) })));
-}
-
 /** Every derived column, for an update's `set`, so that no writer can leave one behind. */
 export const setSummary = (valueOf: (name: keyof Summary) => SQL): Record<string, SQL> =>
   Object.fromEntries(derived.map((name) => [name, valueOf(name)]));
@@ -55,6 +50,17 @@ const freshColumns = sql.raw(
   derived.map((name) => `"${name}" ${timesheets[name].getSQLType()}`).join(),
 );
 const takeFresh = setSummary((name) => sql.raw(`fresh."${name}"`));
+
+const insertTimesheets = preparedWrite(
+  'open_timesheets',
+  sql`insert into ${timesheets} (job_id, date, ${sql.raw(derived.map(toSnakeCase).join())})
+    select * from json_to_recordset(${sql.placeholder('sheets')}) as fresh(id uuid, date date, ${freshColumns})`,
+);
+
+export async function openTimesheets(tx: Transaction, days: Job[]): Promise<void> {
+  const sheets = days.map((day) => ({ id: day.id, date: day.date, ...summarise(day, [], null) }));
+  await insertTimesheets(tx).execute({ sheets: JSON.stringify(sheets) });
+}
 
 /** Call with the jobs locked, after any change to their times, status, school, punches or note. */
 export async function refreshTimesheets(tx: Transaction, jobIds: string[]): Promise<void> {
