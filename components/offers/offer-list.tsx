@@ -5,7 +5,6 @@ import { View, type FlatList } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { PagedList } from '@/components/ui/paged-list';
 import type { PagedQuery } from '@/hooks/api/route-hooks';
-import { useNow } from '@/hooks/device/use-now';
 import { OfferRow } from './offer-row';
 import { useSteadyRows } from './use-steady-rows';
 
@@ -22,7 +21,6 @@ export function OfferList({
   onRefresh = offers.refetch,
   ...slots
 }: OfferListProps): ReactElement {
-  const now = useNow();
   const list = useRef<FlatList<Offer>>(null);
   const { rows, waiting, showWaiting, touchHandlers, onScroll } = useSteadyRows(offers);
 
@@ -42,7 +40,7 @@ export function OfferList({
         query={{ ...offers, refetch: onRefresh }}
         items={rows}
         keyOf={(offer) => offer.id}
-        renderItem={(offer) => <OfferRow offer={offer} now={now} />}
+        renderItem={(offer) => <OfferRow offer={offer} />}
         onScroll={onScroll}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           list.current?.scrollToOffset({ offset: index * averageItemLength })

@@ -1,7 +1,7 @@
 import { overlapRefusal } from '@earlybell/domain/accept';
 import type { Offer } from '@earlybell/domain/contract/shapes';
 import { formatCount, formatDate, formatMiles } from '@earlybell/domain/format';
-import { minutesBetween, type Instant } from '@earlybell/domain/instant';
+import { minutesBetween } from '@earlybell/domain/instant';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,15 +9,16 @@ import { Card } from '@/components/ui/card';
 import { DateTile } from '@/components/ui/date-tile';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
+import { useFromClock } from '@/hooks/device/use-now';
 import { formatOfferDays, formatOfferTimes } from '@/utils/offer-text';
 import { DayAndTimes } from './day-and-times';
 
 const NEW_FOR_MINUTES = 30;
 
-type OfferRowProps = { offer: Offer; now: Instant };
-
-export const OfferRow = memo(function OfferRow({ offer, now }: OfferRowProps): ReactElement {
+export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }): ReactElement {
   const { id, school, subject, grade, date, days, distanceMiles, overlapDate, openedAt } = offer;
+  const day = useFromClock((now) => formatOfferDays(offer, now));
+  const isNew = useFromClock((now) => minutesBetween(openedAt, now) < NEW_FOR_MINUTES);
   return (
     <Card className="gap-2" onPress={() => router.navigate(`/jobs/${id}`)}>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
@@ -25,11 +26,7 @@ export const OfferRow = memo(function OfferRow({ offer, now }: OfferRowProps): R
         <View className="shrink grow basis-[7rem]">
           <Text variant="strong">{school.name}</Text>
           <Text variant="label">{`${subject} · ${grade}`}</Text>
-          <DayAndTimes
-            variant="caption"
-            day={formatOfferDays(offer, now)}
-            times={formatOfferTimes(offer)}
-          />
+          <DayAndTimes variant="caption" day={day} times={formatOfferTimes(offer)} />
         </View>
         <View className="items-end gap-1">
           {distanceMiles !== null && (
@@ -37,7 +34,7 @@ export const OfferRow = memo(function OfferRow({ offer, now }: OfferRowProps): R
               {formatMiles(distanceMiles)}
             </Text>
           )}
-          {minutesBetween(openedAt, now) < NEW_FOR_MINUTES && <Pill label="New" tone="info" />}
+          {isNew && <Pill label="New" tone="info" />}
           {days.length > 1 && <Pill label={formatCount(days.length, 'day')} />}
         </View>
       </View>
