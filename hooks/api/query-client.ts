@@ -26,3 +26,12 @@ export async function refresh(...paths: string[]): Promise<void> {
     paths.map((path) => queryClient.invalidateQueries({ queryKey: keyOfPath(path) })),
   );
 }
+
+/** Like `refresh`, but spares what its only readers are content to leave for a while. */
+export async function refreshStale(...paths: string[]): Promise<void> {
+  await Promise.all(
+    paths.map((path) =>
+      queryClient.refetchQueries({ queryKey: keyOfPath(path), type: 'active', stale: true }),
+    ),
+  );
+}

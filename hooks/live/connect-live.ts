@@ -3,7 +3,7 @@ import { LIVE_PATH, type LiveEvents } from '@earlybell/domain/contract/live';
 import { io, type Socket } from 'socket.io-client';
 import { SERVER_URL } from '@/constants/server';
 import { receiveOffer, withdrawOffer } from '@/hooks/api/offer-cache';
-import { refresh } from '@/hooks/api/query-client';
+import { refresh, refreshStale } from '@/hooks/api/query-client';
 
 const REST_MS = 1_000;
 // After a server restart every phone reconnects, and they must not all fetch at once.
@@ -32,7 +32,7 @@ export function connectLive(token: string): () => void {
   const refreshSchedule = throttledRefresh(SCHEDULE);
   const refreshBoard = throttledRefresh(BOARD);
   const refreshHours = throttledRefresh(HOURS);
-  const refreshAll = (): void => void refresh(...SCHEDULE, ...BOARD, ...HOURS);
+  const refreshAll = (): void => void refreshStale(...SCHEDULE, ...BOARD, ...HOURS);
 
   let catchingUp: ReturnType<typeof setTimeout> | undefined;
   const catchUp = (): void => {
