@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/device/use-pull-to-refresh';
@@ -6,16 +6,13 @@ import { usePullToRefresh } from '@/hooks/device/use-pull-to-refresh';
 import { Banner } from './banner';
 import { Divider } from './divider';
 import { useContentStyle } from './layout-context';
-import { QueryState, type Query } from './query-state';
+import { QueryState } from './query-state';
 import { Skeleton } from './skeleton';
 import { Slot } from './slot';
+import { usePaging, type PagedQuery } from './use-paging';
 
-type PagedQuery = Query<unknown> & {
-  hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
-  isFetchNextPageError?: boolean;
-  fetchNextPage?: () => Promise<unknown>;
-};
+// Rows are drawn for the screen in view, and for two more above and below it.
+const SCREENS_DRAWN = 5;
 
 type PagedListProps<Item> = Pick<FlatListProps<Item>, 'onScroll' | 'onScrollToIndexFailed'> & {
   ref?: Ref<FlatList<Item>>;
@@ -35,6 +32,13 @@ function Gap(): ReactElement {
   return <View className="h-3" />;
 }
 
+type RowProps = { index: number; draw: (index: number) => ReactNode };
+
+/** FlatList renders all of its rows again whenever scrolling adds one. */
+const Row = memo(function Row({ index, draw }: RowProps): ReactNode {
+  return draw(index);
+});
+
 export function PagedList<Item>({
   query,
   items,
@@ -49,7 +53,12 @@ export function PagedList<Item>({
   const { data, error, fetchStatus, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
   const contentStyle = useContentStyle();
   const pullToRefresh = usePullToRefresh(query.refetch);
-  const loadMore = (): void => void query.fetchNextPage?.();
+  const { loadMore, ...paging } = usePaging(query, items.length);
+
+  function drawRow(index: number): ReactNode {
+    const item = items[index];
+    return item && renderItem(item, index);
+  }
 
   const failure = data !== undefined && error !== null && fetchStatus === 'idle' && (
     <Banner
@@ -65,18 +74,16 @@ export function PagedList<Item>({
   return (
     <FlatList
       {...scrolling}
+      {...paging}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={({ index }) => <Row index={index} draw={drawRow} />}
+      windowSize={SCREENS_DRAWN}
       ItemSeparatorComponent={variant === 'cards' ? Gap : Divider}
       contentContainerStyle={variant === 'cards' ? contentStyle : undefined}
       keyboardShouldPersistTaps="handled"
       refreshing={pullToRefresh.refreshing && fetchStatus !== 'paused'}
       onRefresh={pullToRefresh.onRefresh}
-      onEndReached={() => {
-        if (hasNextPage && !isFetchingNextPage && !isFetchNextPageError) loadMore();
-      }}
-      onEndReachedThreshold={1}
       // Elements, not components: a new component each render would drop a search field's focus.
       ListHeaderComponent={
         <Slot space={variant === 'cards' ? 'below' : undefined}>

@@ -13,6 +13,7 @@ import { useMemo } from 'react';
 import type { z } from 'zod';
 import { callApi, pathOf } from './client';
 import { keyOfPath, refresh } from './query-client';
+import { useReadingPlace } from './reading-place';
 
 const keyOf = (route: Route, input: { params?: unknown; query?: unknown }): QueryKey => [
   ...keyOfPath(pathOf(route, input)),
@@ -39,6 +40,7 @@ interface ListRoute<Listed> extends Route {
 
 export type PagedQuery<Item, Listed = Page<Item>> = UseInfiniteQueryResult<InfiniteData<Listed>> & {
   items: Item[];
+  onTopRow?: (index: number) => void;
 };
 
 interface PagedOptions {
@@ -55,20 +57,21 @@ export function useRoutePages<R extends Route, Listed extends Page<unknown>>(
   { keepRows, ...options }: PagedOptions = {},
 ): PagedQuery<Listed['items'][number], Listed> {
   const list: ListRoute<Listed> = route;
+  const queryKey = [...keyOf(route, input), 'pages'];
+  const { pageAbove, onTopRow } = useReadingPlace<Listed>(queryKey);
   const query = useInfiniteQuery({
-    queryKey: [...keyOf(route, input), 'pages'],
-    queryFn: ({ pageParam }): Promise<Listed> =>
-      callApi(list, {
-        ...input,
-        query: { ...input.query, cursor: pageParam || undefined },
-      }),
+    queryKey,
+    queryFn: async ({ pageParam }): Promise<Listed> =>
+      pageAbove(pageParam) ??
+      callApi(list, { ...input, query: { ...input.query, cursor: pageParam || undefined } }),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: (previous) => (keepRows ? previous : undefined),
     ...options,
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  return { ...query, items };
+  // A substitute's lists stay whole, since they are also the offline copy.
+  return { ...query, items, onTopRow: route.access === 'dispatcher' ? onTopRow : undefined };
 }
 
 export type RouteMutation<R extends Route> = UseMutationResult<Answer<R>, Error, RouteInput<R>>;

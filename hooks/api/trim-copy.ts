@@ -1,6 +1,7 @@
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@earlybell/domain/instant';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
+import { firstPages } from './reading-place';
 
 export const COPY_LIFE_MS = 30 * MINUTES_PER_DAY * MS_PER_MINUTE;
 // Android cannot read back a stored value of more than about 2 MB.
@@ -13,20 +14,16 @@ type SavedQuery = PersistedClient['clientState']['queries'][number];
 
 const pagedData = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
 
-function firstPages(data: unknown): unknown {
+function shortened(data: unknown): unknown {
   const { data: paged } = pagedData.safeParse(data);
-  if (!paged) return data;
-  return {
-    pages: paged.pages.slice(0, MOST_PAGES),
-    pageParams: paged.pageParams.slice(0, MOST_PAGES),
-  };
+  return paged ? firstPages(paged, MOST_PAGES) : data;
 }
 
 const asLastLoaded = ({ state, ...query }: SavedQuery): SavedQuery => ({
   ...query,
   state: {
     ...state,
-    data: firstPages(state.data),
+    data: shortened(state.data),
     status: 'success',
     error: null,
     fetchFailureReason: null,
