@@ -1,13 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
-
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  CHROMIUM_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-if (!executablePath)
-  throw new Error('Chromium is not on the PATH; install it, or set CHROMIUM_PATH.');
+import { chromiumPath, PHONE } from './test/browser/support/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -19,11 +11,9 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    viewport: { width: 390, height: 844 },
-    timezoneId: 'America/Chicago',
-    locale: 'en-US',
+    ...PHONE,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: chromiumPath() },
   },
 });

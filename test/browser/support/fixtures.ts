@@ -1,4 +1,3 @@
-import { employee } from '@earlybell/domain/contract/shapes';
 import {
   test as base,
   expect,
@@ -7,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { startTestServer, type TestAccount, type TestServer } from '../../support/test-server';
+import { storedSession } from './stored-session';
 
 export const DESKTOP = { viewport: { width: 1440, height: 900 } };
 
@@ -19,11 +19,6 @@ interface Fixtures {
   setTime: (instant: string) => Promise<void>;
   phones: BrowserContext[];
 }
-
-const storedSession = (account: TestAccount) => [
-  { name: 'earlybell.token', value: account.token },
-  { name: 'earlybell.employee', value: JSON.stringify(employee.parse(account)) },
-];
 
 export const test = base.extend<Fixtures, { sharedServer: TestServer }>({
   sharedServer: [
@@ -51,7 +46,7 @@ export const test = base.extend<Fixtures, { sharedServer: TestServer }>({
   open: async ({ browser, server, phones }, provide) => {
     const crashes: Error[] = [];
     await provide(async (path, account, options) => {
-      const origins = account ? [{ origin: server.url, localStorage: storedSession(account) }] : [];
+      const origins = account ? [storedSession(server.url, account)] : [];
       const phone = await browser.newContext({
         baseURL: server.url,
         storageState: { cookies: [], origins },
