@@ -12,7 +12,9 @@ import type { z } from 'zod';
 
 interface ActionFormOptions<Typed extends FieldValues, Parsed> {
   schema: z.ZodType<Parsed, Typed>;
-  defaultValues: DefaultValues<NoInfer<Typed>>;
+  defaultValues?: DefaultValues<NoInfer<Typed>>;
+  /** The server's copy, in place of `defaultValues`. Fields that are not being edited follow it. */
+  saved?: NoInfer<Typed>;
   action: (values: NoInfer<Parsed>) => Promise<unknown>;
 }
 
@@ -31,9 +33,15 @@ export interface ActionForm<Typed extends FieldValues, Parsed = Typed> extends U
 export function useActionForm<Typed extends FieldValues, Parsed>({
   schema,
   defaultValues,
+  saved,
   action,
 }: ActionFormOptions<Typed, Parsed>): ActionForm<Typed, Parsed> {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues,
+    values: saved,
+    resetOptions: { keepDirtyValues: saved !== undefined },
+  });
   const [failure, setFailure] = useState<Error | null>(null);
   const busy = form.formState.isSubmitting;
   const isField = (name: string): name is Path<Typed> => name in form.getValues();

@@ -9,8 +9,8 @@ import { HomeBase } from '@/components/preferences/home-base';
 import { QuietHours } from '@/components/preferences/quiet-hours';
 import { SubjectChoice } from '@/components/preferences/subject-choice';
 import { usePreferencesForm } from '@/components/preferences/use-preferences-form';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { FailureBanner } from '@/components/ui/failure-banner';
 import { Field } from '@/components/ui/field';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
@@ -31,13 +31,7 @@ function PreferencesEditor({ saved }: { saved: Preferences }): ReactElement {
       banner={<OfflineBanner message="Reconnect to save." />}
       footer={
         <>
-          {form.failure && (
-            <Banner
-              tone="danger"
-              message={form.failure.message}
-              action={{ label: 'Retry', onPress: form.submit }}
-            />
-          )}
+          <FailureBanner error={form.failure} onRetry={form.submit} />
           <Button label="Save" busy={form.busy} onPress={form.submit} />
         </>
       }
@@ -68,9 +62,7 @@ function PreferencesEditor({ saved }: { saved: Preferences }): ReactElement {
 
 export default function PreferencesScreen(): ReactElement {
   const preferences = usePreferences();
-  // The form starts from the cached copy, and starts over only if the server's differs from it.
-  if (preferences.data)
-    return <PreferencesEditor key={JSON.stringify(preferences.data)} saved={preferences.data} />;
+  if (preferences.data) return <PreferencesEditor saved={preferences.data} />;
   return (
     <Screen {...header}>
       <QueryState query={preferences}>{() => null}</QueryState>

@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { DeletionRequestCard } from '@/components/deletion/deletion-request-card';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { useHasSidebar } from '@/components/ui/layout-context';
 import { PagedList } from '@/components/ui/paged-list';
+import { RefreshButton } from '@/components/ui/refresh-button';
 import { Screen } from '@/components/ui/screen';
 import { UnderlineTabs } from '@/components/ui/underline-tabs';
 import { useDeletionRequests } from '@/hooks/api/deletion-requests';
@@ -18,20 +17,12 @@ const tabs = [
 export default function DeletionRequestsScreen(): ReactElement {
   const [status, setStatus] = useState<DeletionRequest['status']>('open');
   const requests = useDeletionRequests(status);
-  const back = useHasSidebar() ? undefined : '/dispatch/more';
 
   return (
     <Screen
       title="Deletion requests"
-      back={back}
-      actions={
-        <IconButton
-          icon="refresh"
-          label="Refresh"
-          busy={requests.isRefetching}
-          onPress={requests.refetch}
-        />
-      }
+      back="/dispatch/more"
+      actions={<RefreshButton refresh={requests.refetch} />}
       banner={<OfflineBanner updatedAt={requests.dataUpdatedAt} />}
       scroll={false}
       narrow

@@ -3,16 +3,20 @@ import { SignOutButton } from '@/components/auth/sign-out-button';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { AppLockSetting } from '@/components/settings/app-lock-setting';
 import { ProfileCard, ProfileHero } from '@/components/settings/profile';
-import { useHasSidebar } from '@/components/ui/layout-context';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useProfileForm } from '@/hooks/auth/use-profile-form';
 
 export default function DispatchSettingsScreen(): ReactElement {
   const profile = useProfileForm();
-  const back = useHasSidebar() ? undefined : '/dispatch/more';
   return (
-    <Screen title="Settings" back={back} hero={<ProfileHero />} banner={<OfflineBanner />} narrow>
+    <Screen
+      title="Settings"
+      back="/dispatch/more"
+      hero={<ProfileHero />}
+      banner={<OfflineBanner />}
+      narrow
+    >
       <SectionLabel>Profile</SectionLabel>
       <ProfileCard form={profile} />
       <SectionLabel>Account</SectionLabel>

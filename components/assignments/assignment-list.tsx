@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import type { When } from '@earlybell/domain/contract/assignments';
-import { OfflineBanner } from '@/components/offline/offline-banner';
 import {
   refreshAssignments,
   usePastAssignments,
@@ -59,12 +58,7 @@ export function AssignmentList({ when, header }: { when: When; header: ReactNode
       items={items}
       keyOf={({ job }) => job.id}
       renderItem={renderItem}
-      header={
-        <>
-          <OfflineBanner updatedAt={lists[when].dataUpdatedAt} />
-          {header}
-        </>
-      }
+      header={header}
       empty={emptyStates[when]}
     />
   );

@@ -2,8 +2,8 @@ import { Refusal } from '@earlybell/domain/refusal';
 import { useState, type ReactElement } from 'react';
 import { DispatchContact } from '@/components/contact/dispatch-contact';
 import { Banner } from '@/components/ui/banner';
+import { FailureBanner } from '@/components/ui/failure-banner';
 import { Sheet } from '@/components/ui/sheet';
-import { worthRetrying } from '@/hooks/api/query-client';
 
 const FOR_DISPATCH_TO_SOLVE = ['not_active', 'already_registered'];
 
@@ -33,12 +33,10 @@ interface FormFailureProps {
 }
 
 /** Why a form did not go through, with what can be done about it. */
-export function FormFailure({ form, employeeId }: FormFailureProps): ReactElement | null {
+export function FormFailure({ form, employeeId }: FormFailureProps): ReactElement {
   const { failure, submit } = form;
-  if (!failure) return null;
   if (failure instanceof Refusal && FOR_DISPATCH_TO_SOLVE.includes(failure.code)) {
     return <AskDispatch message={failure.message} employeeId={employeeId} />;
   }
-  const retry = worthRetrying(failure) ? { label: 'Retry', onPress: submit } : undefined;
-  return <Banner tone="danger" message={failure.message} action={retry} />;
+  return <FailureBanner error={failure} onRetry={submit} />;
 }

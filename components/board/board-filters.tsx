@@ -8,9 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
-import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
-import { refresh } from '@/hooks/api/query-client';
 import { statusLooks } from './job-standing';
 
 export type BoardFilter = Pick<BoardQuery, 'status' | 'attention'>;
@@ -49,15 +47,7 @@ export function BoardFilters({
   ];
   return (
     <View className="gap-2.5">
-      <View className="flex-row items-center gap-2">
-        <SearchField
-          label="Search school or substitute"
-          value={search}
-          onChangeText={onSearch}
-          className="flex-1"
-        />
-        <IconButton icon="refresh" label="Refresh" onPress={() => void refresh('/dispatch')} />
-      </View>
+      <SearchField label="Search school or substitute" value={search} onChangeText={onSearch} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -3,7 +3,6 @@ import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import { formatDate } from '@earlybell/domain/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { OfflineBanner } from '@/components/offline/offline-banner';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { MonthCalendar } from '@/components/ui/month-calendar';
@@ -42,22 +41,19 @@ export function AvailabilityMonth({ today }: { today: CalendarDate }): ReactElem
   }
 
   return (
-    <>
-      <OfflineBanner updatedAt={availability.dataUpdatedAt} message="Reconnect to change dates." />
-      <Card className="gap-2.5 pt-1.5">
-        <MonthCalendar {...grid} onDayPress={toggle} />
-        <Divider />
-        <QueryState
-          query={availability}
-          skeleton={
-            <Text variant="caption" className="text-center">
-              Loading this month…
-            </Text>
-          }
-        >
-          {() => <Legend />}
-        </QueryState>
-      </Card>
-    </>
+    <Card className="gap-2.5 pt-1.5">
+      <MonthCalendar {...grid} onDayPress={toggle} />
+      <Divider />
+      <QueryState
+        query={availability}
+        skeleton={
+          <Text variant="caption" className="text-center">
+            Loading this month…
+          </Text>
+        }
+      >
+        {() => <Legend />}
+      </QueryState>
+    </Card>
   );
 }

@@ -5,7 +5,7 @@ import { assignableWith } from '@earlybell/domain/posting-days';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useToast } from '@/components/ui/toast';
 import { useJobAction } from '@/hooks/api/job-actions';
 import { useNow } from '@/hooks/device/use-now';
@@ -35,21 +35,18 @@ export function AssignDialog({ job, suggested, onClose }: AssignDialogProps): Re
       const body = { employeeId: person.employeeId, allDays };
       await assign.mutateAsync({ params: { id: job.id }, body });
       onClose();
-      toast.show(`Assigned to ${formatName(person)}`);
+      toast.show(`Assigned to ${formatName(person)}.`);
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'person' });
 
   return (
-    <ConfirmDialog
-      visible
+    <FormSheet
+      form={form}
       title="Assign this job"
       message={`${job.school.name}\n${formatDate(job.date)} · ${formatJobTimes(job)}`}
-      confirmLabel="Assign"
-      busy={form.busy}
-      error={form.failure?.message}
-      onConfirm={form.submit}
-      onCancel={onClose}
+      submitLabel="Assign"
+      onClose={onClose}
     >
       <SubstitutePicker
         label="Substitute"
@@ -68,6 +65,6 @@ export function AssignDialog({ job, suggested, onClose }: AssignDialogProps): Re
         />
       )}
       {availability.dialog}
-    </ConfirmDialog>
+    </FormSheet>
   );
 }

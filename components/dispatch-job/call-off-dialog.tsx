@@ -3,8 +3,8 @@ import { callOff } from '@earlybell/domain/contract/dispatch';
 import { formatCount, formatName } from '@earlybell/domain/format';
 import { cancellableFrom, releasableFrom } from '@earlybell/domain/posting-days';
 import { useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FormField } from '@/components/ui/form-field';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useToast } from '@/components/ui/toast';
 import { useJobAction } from '@/hooks/api/job-actions';
 import { useActionForm } from '@/hooks/use-action-form';
@@ -15,14 +15,14 @@ const kinds = {
     daysFrom: cancellableFrom,
     title: 'Cancel this job?',
     effect: 'Nobody can take it after this.',
-    confirmLabel: 'Cancel job',
-    done: 'Job cancelled',
+    submitLabel: 'Cancel job',
+    done: 'Job cancelled.',
   },
   release: {
     daysFrom: releasableFrom,
     title: 'Release the substitute?',
     effect: 'The job opens again, and everyone else who matches is alerted.',
-    confirmLabel: 'Release',
+    submitLabel: 'Release',
     done: 'Released. The job is open again.',
   },
 };
@@ -63,15 +63,12 @@ export function CallOffDialog({ kind, job, onDone, onClose }: CallOffDialogProps
   });
 
   return (
-    <ConfirmDialog
+    <FormSheet
       {...words}
-      visible
+      form={form}
       message={`${effect} ${noticeWords(job)}`}
       danger={kind === 'cancel'}
-      busy={form.busy}
-      error={form.failure?.message}
-      onConfirm={form.submit}
-      onCancel={onClose}
+      onClose={onClose}
     >
       {laterDays > 0 && (
         <DayScope
@@ -88,6 +85,6 @@ export function CallOffDialog({ kind, job, onDone, onClose }: CallOffDialogProps
         autoComplete="off"
         onSubmitEditing={form.submit}
       />
-    </ConfirmDialog>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import type { JobRecord } from '@earlybell/domain/contract/board';
 import { formatDate, formatName } from '@earlybell/domain/format';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useToast } from '@/components/ui/toast';
 import { useJobAction } from '@/hooks/api/job-actions';
 import { useActionForm } from '@/hooks/use-action-form';
@@ -28,24 +28,21 @@ export function EditJobDialog({
     action: async (body) => {
       await edit.mutateAsync({ params: { id: job.id }, body });
       onClose();
-      toast.show('Job saved');
+      toast.show('Job saved.');
     },
   });
 
   return (
-    <ConfirmDialog
-      visible
+    <FormSheet
+      form={form}
       title={job.multiDay ? `Edit ${formatDate(job.date)}` : 'Edit job'}
       message={`${aboutTimes(job)} For another school, class or date, cancel and post again.`.trim()}
-      confirmLabel="Save"
-      busy={form.busy}
-      error={form.failure?.message}
-      onConfirm={form.submit}
-      onCancel={onClose}
+      submitLabel="Save"
+      onClose={onClose}
     >
       <FormProvider {...form}>
         <TimesAndNotes timesFixed={job.firstInAt !== null} onSubmit={form.submit} />
       </FormProvider>
-    </ConfirmDialog>
+    </FormSheet>
   );
 }

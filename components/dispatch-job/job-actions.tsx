@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { useAboveTabs } from '@/hooks/use-above-tabs';
 import { CallOffDialog } from './call-off-dialog';
 import { EditJobDialog } from './edit-job-dialog';
 
@@ -13,6 +14,7 @@ type JobActionsProps = { job: JobRecord; onOpenJob: (jobId: string) => void };
 
 export function JobActions({ job, onOpenJob }: JobActionsProps): ReactElement {
   const [dialog, setDialog] = useState<'release' | 'edit' | 'cancel'>();
+  const openTab = useAboveTabs() ? router.dismissTo : router.navigate;
   const shown = { job, onClose: () => setDialog(undefined) };
   return (
     <View className="flex-row flex-wrap gap-2.5">
@@ -25,7 +27,7 @@ export function JobActions({ job, onOpenJob }: JobActionsProps): ReactElement {
       <Button
         {...look}
         label="Post again"
-        onPress={() => router.navigate(`/dispatch/post-job?like=${job.id}`)}
+        onPress={() => openTab(`/dispatch/post-job?like=${job.id}`)}
       />
       {cancellableStatuses.includes(job.status) && (
         <Button {...look} variant="danger" label="Cancel job" onPress={() => setDialog('cancel')} />

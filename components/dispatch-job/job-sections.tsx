@@ -2,9 +2,7 @@ import type { JobRecord } from '@earlybell/domain/contract/board';
 import type { ReactElement } from 'react';
 import { JobAlerts } from '@/components/alerts/job-alerts';
 import { Banner } from '@/components/ui/banner';
-import { Card } from '@/components/ui/card';
-import { SectionLabel } from '@/components/ui/section-label';
-import { Text } from '@/components/ui/text';
+import { NoteCard } from '@/components/ui/note-card';
 import { FindSubstitute } from './find-substitute';
 import { JobActions } from './job-actions';
 import { JobHistory } from './job-history';
@@ -33,12 +31,7 @@ export function JobSections({ job, onOpenJob }: JobSectionsProps): ReactElement 
       {job.acceptedBy && <JobSubstitute job={job} person={job.acceptedBy} />}
       <FindSubstitute job={job} />
       <JobActions job={job} onOpenJob={onOpenJob} />
-      {job.notes ? (
-        <Card className="gap-1">
-          <SectionLabel>Notes</SectionLabel>
-          <Text selectable>{job.notes}</Text>
-        </Card>
-      ) : null}
+      <NoteCard label="Notes" note={job.notes} />
       {job.multiDay && <PostingDays job={job} onOpenJob={onOpenJob} />}
       <JobAlerts jobId={job.id} />
       <JobHistory job={job} />

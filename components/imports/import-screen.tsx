@@ -1,12 +1,12 @@
 import type { ImportKind } from '@earlybell/domain/contract/imports';
 import { formatCount } from '@earlybell/domain/format';
-import { Refusal } from '@earlybell/domain/refusal';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
+import { FailureBanner } from '@/components/ui/failure-banner';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -19,8 +19,6 @@ import { importGuides } from './import-guides';
 import { ImportIntro } from './import-intro';
 import { ImportProgress } from './import-progress';
 import { ProblemList } from './problem-list';
-
-const blamesTheFile = (error: Error): boolean => error instanceof Refusal && error.status < 500;
 
 /** Pick a file, look over the preview, confirm. */
 export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
@@ -38,15 +36,7 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
     back: `/dispatch/${kind}`,
     narrow: true,
     banner: failed ? (
-      <Banner
-        tone="danger"
-        message={failed.error.message}
-        action={
-          blamesTheFile(failed.error)
-            ? undefined
-            : { label: 'Retry', onPress: () => send(failed.attempt) }
-        }
-      />
+      <FailureBanner error={failed.error} onRetry={() => send(failed.attempt)} />
     ) : (
       <OfflineBanner />
     ),

@@ -6,9 +6,8 @@ import { useAvailabilityCheck } from '@/components/dispatch-job/use-availability
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FailureBanner } from '@/components/ui/failure-banner';
 import { useHasSidebar } from '@/components/ui/layout-context';
-import { QueryState } from '@/components/ui/query-state';
-import { useJobRecord } from '@/hooks/api/board';
 import { useJobAction } from '@/hooks/api/job-actions';
 import { useNow } from '@/hooks/device/use-now';
 import { useActionForm } from '@/hooks/use-action-form';
@@ -17,22 +16,28 @@ import { AssigneeField } from './assignee-field';
 import { ClassFields } from './class-fields';
 import { DatesField } from './dates-field';
 import { jobForm, startingValues } from './job-form';
+import { PostAgain } from './post-again';
 import { ReachBanner } from './reach-banner';
 import { SchoolField } from './school-field';
 
-type PostJobFormProps = { like?: Job; onPosted: (job: DispatchJob) => void };
+type PostJobFormProps = {
+  /** The id of a job to post again. */
+  like?: string;
+  onPosted: (job: DispatchJob) => void;
+};
 
 export function PostJobForm({ like, onPosted }: PostJobFormProps): ReactElement {
-  // One id for the life of the form, so that Publish after a lost reply posts nothing new.
-  const [id] = useState(newId);
+  // One id for each job typed, so that Publish after a lost reply posts nothing new.
+  const [id, setId] = useState(newId);
   const [assigning, setAssigning] = useState(false);
+  const now = useNow();
   const atDesk = useHasSidebar();
   const post = useJobAction('post');
   const availability = useAvailabilityCheck();
 
   const form = useActionForm({
     schema: jobForm,
-    defaultValues: startingValues(useNow(), like),
+    defaultValues: startingValues(now),
     action: async ({ school, dates, assignee, ...fields }) => {
       if (assignee && !(await availability.mayAssign(assignee, dates))) return;
       const [date = '', ...moreDates] = dates;
@@ -48,8 +53,17 @@ export function PostJobForm({ like, onPosted }: PostJobFormProps): ReactElement 
     },
   });
 
+  const { errors, isDirty } = form.formState;
+
+  function copy(job: Job): void {
+    setId(newId());
+    setAssigning(false);
+    form.reset(startingValues(now, job));
+  }
+
   return (
     <FormProvider {...form}>
+      {like ? <PostAgain key={like} jobId={like} halfTyped={isDirty} onCopy={copy} /> : null}
       <Card className="gap-3">
         <SchoolField autoFocus={atDesk && !like} />
         <ClassFields />
@@ -58,22 +72,12 @@ export function PostJobForm({ like, onPosted }: PostJobFormProps): ReactElement 
         <AssigneeField assigning={assigning} onChange={setAssigning} />
       </Card>
       {!assigning && <ReachBanner />}
-      {Object.keys(form.formState.errors).length > 0 && (
+      {Object.keys(errors).length > 0 && (
         <Banner tone="danger" message="Check the fields marked above, then publish." />
       )}
-      {form.failure && <Banner tone="danger" message={form.failure.message} />}
+      <FailureBanner error={form.failure} onRetry={form.submit} />
       <Button label="Publish" busy={form.busy} onPress={form.submit} />
       {availability.dialog}
     </FormProvider>
-  );
-}
-
-type PostAgainFormProps = Pick<PostJobFormProps, 'onPosted'> & { jobId: string };
-
-export function PostAgainForm({ jobId, onPosted }: PostAgainFormProps): ReactElement {
-  return (
-    <QueryState query={useJobRecord(jobId)}>
-      {(job) => <PostJobForm like={job} onPosted={onPosted} />}
-    </QueryState>
   );
 }

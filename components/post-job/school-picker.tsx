@@ -25,7 +25,7 @@ export function SchoolPicker(props: PickerProps<School>): ReactElement {
         <Divider />
         <Button variant="link" icon="add" label="Add a school" onPress={() => setAdding(true)} />
       </SearchPicker>
-      <SchoolSheet visible={adding} onClose={() => setAdding(false)} onSaved={props.onChange} />
+      {adding && <SchoolSheet onClose={() => setAdding(false)} onSaved={props.onChange} />}
     </View>
   );
 }

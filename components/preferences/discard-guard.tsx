@@ -1,22 +1,18 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { DiscardDialog } from '@/components/ui/discard-dialog';
 
 /** Asks before Back throws away what has not been saved. */
-export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement {
+export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
   return (
-    <ConfirmDialog
-      visible={leaving !== null}
-      title="Discard your changes?"
-      message="They have not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      danger
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
-      onCancel={() => setLeaving(null)}
-    />
+    leaving && (
+      <DiscardDialog
+        onDiscard={() => navigation.dispatch(leaving)}
+        onKeep={() => setLeaving(null)}
+      />
+    )
   );
 }

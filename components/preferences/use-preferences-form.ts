@@ -43,7 +43,7 @@ export function usePreferencesForm(saved: Preferences): PreferencesForm {
 
   const form: PreferencesForm = useActionForm({
     schema,
-    defaultValues: valuesOf(saved),
+    saved: valuesOf(saved),
     async action({ address, home: placed, ...choices }) {
       const showField = { onError: () => form.setFocus('address') };
       const home =
@@ -51,6 +51,7 @@ export function usePreferencesForm(saved: Preferences): PreferencesForm {
       const { lat: homeLat = null, lng: homeLng = null, label: homeLabel = null } = home ?? {};
       form.reset(
         valuesOf(await save.mutateAsync({ body: { ...choices, homeLat, homeLng, homeLabel } })),
+        { keepDirtyValues: false },
       );
       const moved = homeLabel !== null && homeLabel !== saved.homeLabel;
       toast.show(moved ? `Saved. Your home base is near ${homeLabel}.` : 'Preferences saved.');

@@ -3,24 +3,21 @@ import { roles, type Employee } from '@earlybell/domain/contract/shapes';
 import { formatName } from '@earlybell/domain/format';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { FormField } from '@/components/ui/form-field';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useToast } from '@/components/ui/toast';
 import { useAddEmployee, useChangeEmployee } from '@/hooks/api/roster';
 import { useActionForm } from '@/hooks/use-action-form';
 import { roleNames } from './standing';
 
 type EmployeeSheetProps = {
-  visible: boolean;
   /** The person to edit. Without one, the sheet adds someone. */
   person?: Employee;
   onClose: () => void;
 };
 
-function EmployeeForm({ visible, person, onClose }: EmployeeSheetProps): ReactElement {
+export function EmployeeSheet({ person, onClose }: EmployeeSheetProps): ReactElement {
   const add = useAddEmployee();
   const change = useChangeEmployee();
   const toast = useToast();
@@ -41,7 +38,6 @@ function EmployeeForm({ visible, person, onClose }: EmployeeSheetProps): ReactEl
       } else {
         const added = await add.mutateAsync({ body: entry });
         toast.show(`${formatName(added)} can now register with ID ${added.employeeId}.`);
-        form.reset();
       }
       onClose();
     },
@@ -55,13 +51,11 @@ function EmployeeForm({ visible, person, onClose }: EmployeeSheetProps): ReactEl
   } as const;
 
   return (
-    <Sheet
-      visible={visible}
+    <FormSheet
+      form={form}
       title={person ? 'Edit details' : 'Add an employee'}
+      submitLabel={person ? 'Save' : 'Add to roster'}
       onClose={onClose}
-      footer={
-        <Button label={person ? 'Save' : 'Add to roster'} busy={form.busy} onPress={form.submit} />
-      }
     >
       {!person && (
         <ChipGroup label="Role" role="radiogroup">
@@ -91,12 +85,6 @@ function EmployeeForm({ visible, person, onClose }: EmployeeSheetProps): ReactEl
         inputMode="email"
         autoCapitalize="none"
       />
-      {form.failure && <Banner tone="danger" message={form.failure.message} />}
-    </Sheet>
+    </FormSheet>
   );
-}
-
-/** The form starts afresh whenever the person's entry changes. */
-export function EmployeeSheet(props: EmployeeSheetProps): ReactElement {
-  return <EmployeeForm key={JSON.stringify(props.person)} {...props} />;
 }

@@ -75,12 +75,7 @@ export function PersonActions({ person }: { person: RosterEntry }): ReactElement
         onConfirm={() => stopTexts.mutate({ params }, { onSuccess: close })}
         onCancel={close}
       />
-      <ResetDialog
-        key={person.rosterEmail}
-        person={person}
-        visible={asking === 'reset'}
-        onClose={close}
-      />
+      {asking === 'reset' && <ResetDialog person={person} onClose={close} />}
       <DeactivateDialog person={person} visible={asking === 'deactivate'} onClose={close} />
     </>
   );

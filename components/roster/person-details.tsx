@@ -41,7 +41,7 @@ export function PersonDetails({ person }: { person: RosterEntry }): ReactElement
           onPress={() => setEditing(true)}
         />
       </View>
-      <EmployeeSheet visible={editing} person={person} onClose={() => setEditing(false)} />
+      {editing && <EmployeeSheet person={person} onClose={() => setEditing(false)} />}
     </>
   );
 }

@@ -1,15 +1,15 @@
 import { registrationReset, type RosterEntry } from '@earlybell/domain/contract/roster';
 import { formatName } from '@earlybell/domain/format';
 import type { ReactElement } from 'react';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FormField } from '@/components/ui/form-field';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useToast } from '@/components/ui/toast';
 import { useResetRegistration } from '@/hooks/api/roster';
 import { useActionForm } from '@/hooks/use-action-form';
 
-type ResetDialogProps = { person: RosterEntry; visible: boolean; onClose: () => void };
+type ResetDialogProps = { person: RosterEntry; onClose: () => void };
 
-export function ResetDialog({ person, visible, onClose }: ResetDialogProps): ReactElement {
+export function ResetDialog({ person, onClose }: ResetDialogProps): ReactElement {
   const reset = useResetRegistration();
   const toast = useToast();
   const form = useActionForm({
@@ -23,16 +23,13 @@ export function ResetDialog({ person, visible, onClose }: ResetDialogProps): Rea
   });
 
   return (
-    <ConfirmDialog
+    <FormSheet
+      form={form}
       danger
-      visible={visible}
       title="Reset this registration?"
       message={`${formatName(person)} is signed out and must register and set preferences again. Assignments and hours stay.`}
-      confirmLabel="Reset registration"
-      busy={form.busy}
-      error={form.failure?.message}
-      onConfirm={form.submit}
-      onCancel={onClose}
+      submitLabel="Reset registration"
+      onClose={onClose}
     >
       <FormField
         control={form.control}
@@ -45,6 +42,6 @@ export function ResetDialog({ person, visible, onClose }: ResetDialogProps): Rea
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
-    </ConfirmDialog>
+    </FormSheet>
   );
 }

@@ -2,10 +2,8 @@ import { schoolIdentity, type DispatchSchool } from '@earlybell/domain/contract/
 import { parsePosition } from '@earlybell/domain/coordinates';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useAddSchool, useChangeSchool } from '@/hooks/api/schools';
 import { useActionForm } from '@/hooks/use-action-form';
 import { RetireSchool } from './retire-school';
@@ -22,14 +20,13 @@ const schoolForm = schoolIdentity.extend({
 });
 
 type SchoolSheetProps = {
-  visible: boolean;
   /** The school to edit. Without one, the sheet adds a school. */
   school?: DispatchSchool;
   onClose: () => void;
   onSaved?: (school: DispatchSchool) => void;
 };
 
-function SchoolForm({ visible, school, onClose, onSaved }: SchoolSheetProps): ReactElement {
+export function SchoolSheet({ school, onClose, onSaved }: SchoolSheetProps): ReactElement {
   const add = useAddSchool();
   const change = useChangeSchool();
   const form = useActionForm({
@@ -44,7 +41,6 @@ function SchoolForm({ visible, school, onClose, onSaved }: SchoolSheetProps): Re
       const saved = await (school
         ? change.mutateAsync({ params: { id: school.id }, body })
         : add.mutateAsync({ body }));
-      if (!school) form.reset();
       onClose();
       onSaved?.(saved);
     },
@@ -52,13 +48,11 @@ function SchoolForm({ visible, school, onClose, onSaved }: SchoolSheetProps): Re
   const input = { control: form.control, onSubmitEditing: form.submit, autoCorrect: false };
 
   return (
-    <Sheet
-      visible={visible}
+    <FormSheet
+      form={form}
       title={school ? 'Edit school' : 'Add a school'}
+      submitLabel={school ? 'Save' : 'Add school'}
       onClose={onClose}
-      footer={
-        <Button label={school ? 'Save' : 'Add school'} busy={form.busy} onPress={form.submit} />
-      }
     >
       <FormField {...input} name="name" label="Name" autoCapitalize="words" autoComplete="off" />
       <FormField
@@ -77,13 +71,7 @@ function SchoolForm({ visible, school, onClose, onSaved }: SchoolSheetProps): Re
         keyboardType="numbers-and-punctuation"
         autoComplete="off"
       />
-      {form.failure && <Banner tone="danger" message={form.failure.message} />}
       {school && <RetireSchool school={school} onDone={onClose} />}
-    </Sheet>
+    </FormSheet>
   );
-}
-
-/** What was typed outlives a stray tap outside the sheet, until the school itself changes. */
-export function SchoolSheet(props: SchoolSheetProps): ReactElement {
-  return <SchoolForm key={JSON.stringify(props.school)} {...props} />;
 }

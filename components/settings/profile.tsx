@@ -1,9 +1,9 @@
 import { formatName } from '@earlybell/domain/format';
 import type { ReactElement } from 'react';
-import { FormFailure } from '@/components/auth/form-failure';
 import { inputs } from '@/components/auth/inputs';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Text } from '@/components/ui/text';
@@ -35,7 +35,7 @@ export function ProfileCard({ form }: { form: ProfileForm }): ReactElement {
       />
       <FormField {...input} {...inputs.phone} name="phone" />
       <Text variant="caption">Dispatch can change your last name or email.</Text>
-      <FormFailure form={form} />
+      <FailureBanner error={form.failure} onRetry={form.submit} />
       {form.formState.isDirty && (
         <Button label="Save profile" busy={form.busy} onPress={form.submit} />
       )}

@@ -38,7 +38,7 @@ export function CloseSchools({ date, onClosed }: CloseSchoolsProps): ReactElemen
       { body },
       {
         onSuccess: ({ cancelled }) => {
-          toast.show(`${formatCount(cancelled, 'job')} cancelled`);
+          toast.show(`${formatCount(cancelled, 'job')} cancelled.`);
           onClosed();
         },
       },

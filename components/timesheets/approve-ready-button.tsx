@@ -8,9 +8,9 @@ import { useApproveReady, useFindReady } from '@/hooks/api/timesheets';
 import { hapticSuccess } from '@/utils/haptics';
 
 function describeOutcome(approved: number, asked: number): string {
-  const done = `Approved ${formatCount(approved, 'timesheet')}`;
+  const done = `Approved ${formatCount(approved, 'timesheet')}.`;
   if (approved === asked) return done;
-  return `${done}. Left ${formatCount(asked - approved, 'timesheet')} whose hours changed or overlap another job’s.`;
+  return `${done} Left ${formatCount(asked - approved, 'timesheet')} whose hours changed or overlap another job’s.`;
 }
 
 type ApproveReadyButtonProps = { scope: PeriodSearch; count?: number };
@@ -31,7 +31,7 @@ export function ApproveReadyButton({ scope, count = 0 }: ApproveReadyButtonProps
         onSuccess: (found) =>
           found.approvals.length > 0
             ? setConfirming(true)
-            : toast.show('None of those are left to approve'),
+            : toast.show('None of those are left to approve.'),
         onError: (error) => toast.error(error.message),
       },
     );

@@ -2,13 +2,11 @@ import type { DispatchAssignment } from '@earlybell/domain/contract/shapes';
 import { formatDate, formatName } from '@earlybell/domain/format';
 import { toInstant } from '@earlybell/domain/instant';
 import { findPairProblem, resolvePairs } from '@earlybell/domain/punch-edit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FormField } from '@/components/ui/form-field';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
 import { useEditPunches } from '@/hooks/api/timesheets';
@@ -36,20 +34,14 @@ export function EditHoursSheet({ assignment, onClose }: EditHoursSheetProps): Re
         return;
       }
       await edit.mutateAsync({ params: { jobId: job.id }, body: { pairs, reason } });
-      toast.show('Hours saved, and pending approval');
+      toast.show('Hours saved, and pending approval.');
       onClose();
     },
   });
-  const failure = form.failure?.message ?? form.formState.errors.pairs?.message;
-  const [discarding, setDiscarding] = useState(false);
+  const pairsError = form.formState.errors.pairs?.message;
 
   return (
-    <Sheet
-      visible
-      title="Edit hours"
-      onClose={form.formState.isDirty ? () => setDiscarding(true) : onClose}
-      footer={<Button label="Save hours" busy={form.busy} onPress={form.submit} />}
-    >
+    <FormSheet form={form} title="Edit hours" submitLabel="Save hours" onClose={onClose}>
       <View>
         <Text variant="strong">{formatName(job.acceptedBy)}</Text>
         <Text variant="label">{`${formatDate(job.date)} · scheduled ${formatJobTimes(job)}`}</Text>
@@ -65,16 +57,7 @@ export function EditHoursSheet({ assignment, onClose }: EditHoursSheetProps): Re
         hint="The substitute sees this. Their own punches stay on record."
         onSubmitEditing={form.submit}
       />
-      {failure ? <Banner tone="danger" message={failure} /> : null}
-      <ConfirmDialog
-        danger
-        visible={discarding}
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onCancel={() => setDiscarding(false)}
-      />
-    </Sheet>
+      {pairsError ? <Banner tone="danger" message={pairsError} /> : null}
+    </FormSheet>
   );
 }

@@ -39,7 +39,7 @@ export function TimesheetActions({
     approval.mutateAsync({ params: { jobId: job.id }, body: { minutesWorked } }).then(
       () => {
         hapticSuccess();
-        toast.show(`Approved ${formatDuration(minutesWorked)} for ${name}`);
+        toast.show(`Approved ${formatDuration(minutesWorked)} for ${name}.`);
       },
       (error: Error) => toast.error(error.message),
     );

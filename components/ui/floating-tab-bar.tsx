@@ -2,8 +2,9 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { Tabs } from 'expo-router';
 import { useContext, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { shadows, spacing, typeScale } from '@/constants/theme';
 import { classNames } from '@/utils/class-names';
@@ -52,7 +53,7 @@ function TabButton({ tab, selected, onPress }: TabButtonProps): ReactElement {
 
 type FloatingTabBarProps = BottomTabBarProps & { tabs: readonly TabItem[] };
 
-export function FloatingTabBar({
+function FloatingTabBar({
   tabs,
   state,
   navigation,
@@ -93,5 +94,16 @@ export function FloatingTabBar({
         ))}
       </View>
     </View>
+  );
+}
+
+export function FloatingTabs({ tabs }: { tabs: readonly TabItem[] }): ReactElement {
+  return (
+    <Tabs
+      // A browser's Back retraces every step, and Android's leads to the first tab.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <FloatingTabBar {...bar} tabs={tabs} />}
+    />
   );
 }

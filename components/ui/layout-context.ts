@@ -2,6 +2,8 @@ import { createContext, useContext } from 'react';
 import type { ViewStyle } from 'react-native';
 
 export const SidebarContext = createContext(false);
+/** True on a screen that the sidebar leads straight to, which has no use for Back. */
+export const ListedInSidebarContext = createContext(false);
 export const OnNavyContext = createContext(false);
 export const ContentStyleContext = createContext<ViewStyle>({});
 

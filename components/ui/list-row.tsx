@@ -91,7 +91,7 @@ export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProp
       >
         <View
           className={classNames(
-            'h-[22px] w-[22px] rounded-full bg-white web:transition-all',
+            'h-[22px] w-[22px] rounded-full bg-white web:motion-safe:transition-all',
             value ? 'ml-[18px]' : 'ml-0',
           )}
         />

@@ -8,16 +8,22 @@ import { classNames } from '@/utils/class-names';
 
 import { Wordmark } from './brand-mark';
 import { Icon, type NavigationIconName } from './icon';
-import { SidebarContext } from './layout-context';
+import { ListedInSidebarContext, SidebarContext } from './layout-context';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export type SidebarItem = { href: string; label: string; icon: NavigationIconName; badge?: number };
+export type SidebarItem = {
+  href: string;
+  label: string;
+  icon: NavigationIconName;
+  badge?: number;
+  dismissTo?: boolean;
+};
 
 function SidebarLink({ item, current }: { item: SidebarItem; current: boolean }): ReactElement {
   const tone = current ? 'inverse' : 'onNavy';
   return (
-    <Link href={item.href} asChild>
+    <Link href={item.href} dismissTo={item.dismissTo} asChild>
       <Touchable
         role="link"
         aria-current={current ? 'page' : undefined}
@@ -71,12 +77,14 @@ type SidebarLayoutProps = { items: readonly SidebarItem[]; children: ReactNode }
 /** The children keep their place in the tree at every width, so resizing loses nothing typed. */
 export function SidebarLayout({ items, children }: SidebarLayoutProps): ReactElement {
   const wide = useWideLayout();
+  const pathname = usePathname();
+  const listed = wide && items.some(({ href }) => href === pathname);
   return (
     <SidebarContext value={wide}>
       <View className="flex-1 flex-row bg-navy">
         {wide && <Sidebar items={items} />}
         <View className={classNames('flex-1 overflow-hidden', wide && 'rounded-l-sheet')}>
-          {children}
+          <ListedInSidebarContext value={listed}>{children}</ListedInSidebarContext>
         </View>
       </View>
     </SidebarContext>

@@ -1,9 +1,5 @@
-import { Refusal } from '@earlybell/domain/refusal';
 import { QueryClient } from '@tanstack/react-query';
-
-/** A 5xx or a lost call may go better next time. Any other refusal will not. */
-export const worthRetrying = (error: unknown): boolean =>
-  !(error instanceof Refusal && error.status < 500);
+import { worthRetrying } from '@/utils/worth-retrying';
 
 export const queryClient = new QueryClient({
   defaultOptions: {

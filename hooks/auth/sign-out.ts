@@ -1,8 +1,8 @@
 import { accountRoutes } from '@earlybell/domain/contract/accounts';
 import { onlineManager } from '@tanstack/react-query';
 import { callApi } from '@/hooks/api/client';
-import { worthRetrying } from '@/hooks/api/query-client';
 import { store } from '@/store';
+import { worthRetrying } from '@/utils/worth-retrying';
 import { closeSession } from './session';
 import { retiredTokenVault } from './token-vault';
 

@@ -1,6 +1,5 @@
 import { profileBody } from '@earlybell/domain/contract/accounts';
 import { formatPhone } from '@earlybell/domain/phone';
-import { useEffect, useMemo } from 'react';
 import type { z } from 'zod';
 import { useToast } from '@/components/ui/toast';
 import { editProfile } from '@/hooks/api/accounts';
@@ -20,18 +19,15 @@ const asTyped = (
 export function useProfileForm(): ProfileForm {
   const { firstName, phoneE164 } = useMe();
   const toast = useToast();
-  const saved = useMemo(() => asTyped(firstName, phoneE164), [firstName, phoneE164]);
   const form: ProfileForm = useActionForm({
     schema: profileBody,
-    defaultValues: saved,
+    saved: asTyped(firstName, phoneE164),
     action: async (body) => {
       await editProfile(body);
-      form.reset(asTyped(body.firstName, body.phone));
+      form.reset(asTyped(body.firstName, body.phone), { keepDirtyValues: false });
       toast.show('Your profile is saved.');
     },
   });
 
-  const { reset } = form;
-  useEffect(() => reset(saved, { keepDirtyValues: true }), [reset, saved]);
   return form;
 }

@@ -11,14 +11,13 @@ import { OfferList } from '@/components/offers/offer-list';
 import { useGreeting } from '@/components/offers/use-greeting';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { Avatar } from '@/components/ui/avatar';
-import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
+import { RefreshButton } from '@/components/ui/refresh-button';
 import { Screen } from '@/components/ui/screen';
 import { Touchable } from '@/components/ui/touchable';
 import { useMissingJobs, useOffers } from '@/hooks/api/offers';
 import { refresh } from '@/hooks/api/query-client';
 import { useMe } from '@/hooks/auth/use-me';
-import { usePullToRefresh } from '@/hooks/device/use-pull-to-refresh';
 
 const refreshScreen = (): Promise<void> => refresh('/jobs', '/assignments', '/preferences');
 
@@ -28,7 +27,6 @@ export default function JobsScreen(): ReactElement {
   const offers = useOffers();
   // The counts stand below the last row, so a long list need not ask for them.
   const missing = useMissingJobs({ enabled: offers.data !== undefined && !offers.hasNextPage });
-  const { refreshing, onRefresh } = usePullToRefresh(refreshScreen);
 
   return (
     <Screen
@@ -37,7 +35,7 @@ export default function JobsScreen(): ReactElement {
       scroll={false}
       actions={
         <>
-          <IconButton icon="refresh" label="Refresh" busy={refreshing} onPress={onRefresh} />
+          <RefreshButton refresh={refreshScreen} />
           <Touchable
             aria-label="Your profile"
             className="rounded-full"

@@ -7,7 +7,7 @@ import { AssignmentStatus } from '@/components/assignments/assignment-status';
 import { PunchControl } from '@/components/assignments/punch-control';
 import { PunchTroubles } from '@/components/assignments/punch-troubles';
 import { OfflineBanner } from '@/components/offline/offline-banner';
-import { Banner } from '@/components/ui/banner';
+import { FailureBanner } from '@/components/ui/failure-banner';
 import { HeroCard } from '@/components/ui/hero-card';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
@@ -39,15 +39,13 @@ export default function AssignmentScreen(): ReactElement {
           />
         )
       }
+      banner={
+        <OfflineBanner message="Punches are saved on this phone and sent when you reconnect." />
+      }
       footer={job && nextPunch && <PunchControl job={job} type={nextPunch} now={now} />}
     >
-      <OfflineBanner message="Punches are saved on this phone and sent when you reconnect." />
-      {assignment && query.error && query.fetchStatus === 'idle' && (
-        <Banner
-          tone="danger"
-          message={query.error.message}
-          action={{ label: 'Retry', onPress: refreshAssignments }}
-        />
+      {assignment && query.fetchStatus === 'idle' && (
+        <FailureBanner error={query.error} onRetry={refreshAssignments} />
       )}
       <PunchTroubles jobId={id} />
       <QueryState query={{ ...query, data: assignment }}>

@@ -1,6 +1,5 @@
-import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FloatingTabBar, type TabItem } from '@/components/ui/floating-tab-bar';
+import { FloatingTabs, type TabItem } from '@/components/ui/floating-tab-bar';
 
 const tabs: TabItem[] = [
   { name: 'index', label: 'Home', icon: 'home' },
@@ -11,10 +10,5 @@ const tabs: TabItem[] = [
 ];
 
 export default function DispatchTabs(): ReactElement {
-  return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(bar) => <FloatingTabBar {...bar} tabs={tabs} />}
-    />
-  );
+  return <FloatingTabs tabs={tabs} />;
 }

@@ -1,8 +1,8 @@
 import type { DispatchJob } from '@earlybell/domain/contract/shapes';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { OfflineBanner } from '@/components/offline/offline-banner';
-import { PostAgainForm, PostJobForm } from '@/components/post-job/post-job-form';
+import { PostJobForm } from '@/components/post-job/post-job-form';
 import { PostedReceipt } from '@/components/post-job/posted-receipt';
 import { Screen } from '@/components/ui/screen';
 
@@ -13,16 +13,6 @@ export default function PostJobScreen(): ReactElement {
   // Whoever comes back to this tab has another job to post.
   useFocusEffect(startNext);
 
-  function showReceipt(job: DispatchJob): void {
-    setPosted(job);
-    router.setParams({ like: undefined });
-  }
-
-  const form = like ? (
-    <PostAgainForm key={like} jobId={like} onPosted={showReceipt} />
-  ) : (
-    <PostJobForm onPosted={showReceipt} />
-  );
   return (
     <Screen
       title="Post Job"
@@ -30,7 +20,11 @@ export default function PostJobScreen(): ReactElement {
       banner={<OfflineBanner message="What you type stays here until you can publish." />}
       narrow
     >
-      {posted ? <PostedReceipt job={posted} onNext={startNext} /> : form}
+      {posted ? (
+        <PostedReceipt job={posted} onNext={startNext} />
+      ) : (
+        <PostJobForm like={like} onPosted={setPosted} />
+      )}
     </Screen>
   );
 }

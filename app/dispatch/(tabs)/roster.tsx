@@ -23,7 +23,7 @@ export default function RosterScreen(): ReactElement {
       scroll={false}
     >
       <RosterList />
-      <EmployeeSheet visible={adding} onClose={() => setAdding(false)} />
+      {adding && <EmployeeSheet onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

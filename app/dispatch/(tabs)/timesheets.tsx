@@ -10,8 +10,8 @@ import { ChooseDatesButton, PeriodActions } from '@/components/timesheets/period
 import { TimesheetCard } from '@/components/timesheets/timesheet-card';
 import { tabViews, TimesheetTabs, type TimesheetTab } from '@/components/timesheets/timesheet-tabs';
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
 import { PagedList } from '@/components/ui/paged-list';
+import { RefreshButton } from '@/components/ui/refresh-button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { refreshTimesheetQueries, useTimesheetCounts, useTimesheets } from '@/hooks/api/timesheets';
@@ -39,7 +39,7 @@ export default function TimesheetsScreen(): ReactElement {
       scroll={false}
     >
       <PagedList
-        query={timesheets}
+        query={{ ...timesheets, refetch: refreshTimesheetQueries }}
         items={timesheets.items}
         keyOf={({ job }) => job.id}
         renderItem={(assignment) => <TimesheetCard assignment={assignment} onEdit={setEditing} />}
@@ -56,7 +56,7 @@ export default function TimesheetsScreen(): ReactElement {
                   className="flex-1"
                 />
                 <ChooseDatesButton period={period} onChange={setPeriod} />
-                <IconButton icon="refresh" label="Refresh" onPress={refreshTimesheetQueries} />
+                <RefreshButton refresh={refreshTimesheetQueries} />
               </View>
               <ApproveReadyButton scope={scope} count={tab === 'pending' ? counts?.ready : 0} />
             </View>

@@ -4,36 +4,34 @@ import { DirectoryActions } from '@/components/directory/directory-actions';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { SchoolList } from '@/components/schools/school-list';
 import { SchoolSheet } from '@/components/schools/school-sheet';
-import { useHasSidebar } from '@/components/ui/layout-context';
 import { Screen } from '@/components/ui/screen';
 import { useToast } from '@/components/ui/toast';
 
 export default function SchoolsScreen(): ReactElement {
-  const [sheet, setSheet] = useState<{ visible: boolean; school?: DispatchSchool }>({
-    visible: false,
-  });
-  const hasSidebar = useHasSidebar();
+  const [sheet, setSheet] = useState<{ school?: DispatchSchool }>();
   const toast = useToast();
 
   return (
     <Screen
       title="Schools"
-      back={hasSidebar ? undefined : '/dispatch/more'}
+      back="/dispatch/more"
       actions={
         <DirectoryActions
           kind="schools"
-          add={{ label: 'Add a school', onPress: () => setSheet({ visible: true }) }}
+          add={{ label: 'Add a school', onPress: () => setSheet({}) }}
         />
       }
       banner={<OfflineBanner />}
       scroll={false}
     >
-      <SchoolList onOpen={(school) => setSheet({ visible: true, school })} />
-      <SchoolSheet
-        {...sheet}
-        onClose={() => setSheet({ ...sheet, visible: false })}
-        onSaved={({ name }) => toast.show(`${name} is saved.`)}
-      />
+      <SchoolList onOpen={(school) => setSheet({ school })} />
+      {sheet && (
+        <SchoolSheet
+          {...sheet}
+          onClose={() => setSheet(undefined)}
+          onSaved={({ name }) => toast.show(`${name} is saved.`)}
+        />
+      )}
     </Screen>
   );
 }
