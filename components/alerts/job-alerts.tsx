@@ -10,7 +10,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionLabel } from '@/components/ui/section-label';
-import { Skeleton } from '@/components/ui/skeleton';
 import type { StatusTone } from '@/constants/theme';
 import { useAlertSummary } from '@/hooks/api/alerts';
 
@@ -88,7 +87,7 @@ export function JobAlerts({ jobId }: { jobId: string }): ReactElement {
       <SectionLabel>
         {people ? `Alerts · sent to ${formatCount(people, 'substitute')}` : 'Alerts'}
       </SectionLabel>
-      <QueryState query={query} skeleton={<Skeleton rows={1} />}>
+      <QueryState query={query} part>
         {(summary) => (
           <>
             <AlertCounts {...summary} />

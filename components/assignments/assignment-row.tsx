@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { DateTile } from '@/components/ui/date-tile';
+import { Facts } from '@/components/ui/facts';
 import { Icon } from '@/components/ui/icon';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
@@ -27,7 +28,10 @@ export function AssignmentRow({ assignment: sent, now }: AssignmentRowProps): Re
         <DateTile month={formatDate(job.date, 'month')} day={formatDate(job.date, 'day')} />
         <View className="shrink grow basis-[8rem] gap-0.5">
           <Text variant="strong">{job.school.name}</Text>
-          <Text variant="caption">{`${formatJobDay(job, now, 'weekday')} · ${formatJobTimes(job)}`}</Text>
+          <Facts
+            variant="caption"
+            facts={[formatJobDay(job, now, 'weekday'), formatJobTimes(job)]}
+          />
           <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <AssignmentStatus assignment={assignment} now={now} />
             {assignment !== sent && <Pill label="Queued" tone="warning" />}

@@ -34,7 +34,7 @@ export function NextAssignmentHero(): ReactNode {
     <HeroCard
       overline={describeMoment(next, now)}
       title={next.job.school.name}
-      subtitle={`${formatJobTimes(next.job)} · ${formatClass(next.job)}`}
+      subtitle={[formatJobTimes(next.job), formatClass(next.job)]}
       onPress={() => router.navigate(`/assignments/${next.job.id}`)}
     />
   );

@@ -4,8 +4,8 @@ import { formatDate, formatDuration } from '@earlybell/domain/format';
 import { substituteToday } from '@earlybell/domain/school-time';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Facts } from '@/components/ui/facts';
 import { HeroCard } from '@/components/ui/hero-card';
-import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { useWeeklyHours } from '@/hooks/api/assignments';
 import { useNow } from '@/hooks/device/use-now';
@@ -13,8 +13,10 @@ import { useNow } from '@/hooks/device/use-now';
 const formatTotal = (week: WeekHours): string =>
   formatDuration(week.approvedMinutes + week.pendingMinutes);
 
-const formatSplit = (week: WeekHours): string =>
-  `${formatDuration(week.approvedMinutes)} approved · ${formatDuration(week.pendingMinutes)} pending`;
+const formatSplit = (week: WeekHours): string[] =>
+  Object.entries({ approved: week.approvedMinutes, pending: week.pendingMinutes })
+    .filter(([, minutes]) => minutes > 0)
+    .map(([status, minutes]) => `${formatDuration(minutes)} ${status}`);
 
 export function ThisWeekHero(): ReactNode {
   const now = useNow();
@@ -26,7 +28,7 @@ export function ThisWeekHero(): ReactNode {
     <HeroCard
       overline="This week"
       title={week ? `${formatTotal(week)} worked` : 'No hours yet'}
-      subtitle={week ? formatSplit(week) : 'They add up here as your punch-outs reach dispatch.'}
+      subtitle={week ? formatSplit(week) : 'They add up here each time you punch out.'}
     />
   );
 }
@@ -38,10 +40,13 @@ export function WeekHeading({ monday, weeks }: WeekHeadingProps): ReactElement {
   return (
     <View className="pb-2 pt-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <SectionLabel>{`${formatDate(monday, 'monthDay')} – ${formatDate(addDays(monday, 6), 'withYear')}`}</SectionLabel>
+        <Text
+          variant="overline"
+          headingLevel={2}
+        >{`${formatDate(monday, 'monthDay')} – ${formatDate(addDays(monday, 6), 'withYear')}`}</Text>
         {week && <Text variant="strong">{formatTotal(week)}</Text>}
       </View>
-      {week && <Text variant="caption">{formatSplit(week)}</Text>}
+      {week && <Facts variant="caption" facts={formatSplit(week)} />}
     </View>
   );
 }

@@ -46,10 +46,17 @@ export function BoardFilters({
     ...boardStatuses.map((status) => ({ status })),
   ];
   return (
-    <View className="gap-2.5">
-      <SearchField label="Search school or substitute" value={search} onChangeText={onSearch} />
+    <View className="flex-row flex-wrap items-center gap-2.5">
+      <SearchField
+        label="Search school or substitute"
+        value={search}
+        placeholder="School or substitute"
+        onChangeText={onSearch}
+        className="shrink grow basis-[14rem]"
+      />
       <ScrollView
         horizontal
+        className="max-w-full grow-0"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >

@@ -13,9 +13,9 @@ const row = 'flex-row items-center gap-3 px-gutter py-2';
 
 const columns = {
   Time: 'w-[8.75rem]',
-  School: 'flex-[3]',
-  Class: 'flex-[2]',
-  Substitute: 'flex-[2]',
+  School: 'min-w-0 flex-[3]',
+  Class: 'min-w-0 flex-[2]',
+  Substitute: 'min-w-0 flex-[2]',
   Status: 'w-[6.75rem]',
 };
 

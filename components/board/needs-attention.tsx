@@ -9,6 +9,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CallButton } from '@/components/contact/call-button';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useNow } from '@/hooks/device/use-now';
@@ -19,19 +20,26 @@ const othersWords: Record<Attention, string> = {
   starting_soon: 'more open jobs are urgent',
 };
 
+const looks = {
+  not_arrived: { name: 'alert-circle', tone: 'danger' },
+  starting_soon: { name: 'time', tone: 'warning' },
+} as const;
+
 type AttentionCardProps = {
+  kind: Attention;
   title: string;
   subtitle: string;
   person?: BoardJob['acceptedBy'];
   onPress: () => void;
 };
 
-function AttentionCard({ person, ...row }: AttentionCardProps): ReactElement {
+function AttentionCard({ kind, person, ...row }: AttentionCardProps): ReactElement {
   return (
     <Card
       padded={false}
-      className="shrink grow basis-[17rem] flex-row items-center gap-2 px-gutter"
+      className="shrink grow basis-[17rem] flex-row items-center gap-2.5 px-gutter"
     >
+      <Icon {...looks[kind]} size={22} />
       <View className="flex-1">
         <ListRow {...row} chevron={!person?.phoneE164} />
       </View>
@@ -67,6 +75,7 @@ export function NeedsAttention({
               {shown.map((job) => (
                 <AttentionCard
                   key={job.id}
+                  kind={kind}
                   title={
                     job.acceptedBy
                       ? `${formatName(job.acceptedBy)} has not punched in`
@@ -79,6 +88,7 @@ export function NeedsAttention({
               ))}
               {count > shown.length && (
                 <AttentionCard
+                  kind={kind}
                   title={`${(count - shown.length).toLocaleString('en-US')} ${othersWords[kind]}`}
                   subtitle="Show them all"
                   onPress={() => onShowAll(kind)}

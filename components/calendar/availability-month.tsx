@@ -46,6 +46,7 @@ export function AvailabilityMonth({ today }: { today: CalendarDate }): ReactElem
       <Divider />
       <QueryState
         query={availability}
+        part
         skeleton={
           <Text variant="caption" className="text-center">
             Loading this month…

@@ -32,10 +32,10 @@ export function DirectoryList<Item extends { id: string }>({
       <PagedList
         {...list}
         header={
-          <View className="gap-1">
-            {search}
+          <>
             {tabs}
-          </View>
+            {search}
+          </>
         }
         renderItem={(item) => <Card onPress={() => onOpen(item)}>{renderRow(item)}</Card>}
       />

@@ -7,17 +7,20 @@ import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionLabel } from '@/components/ui/section-label';
-import { Skeleton } from '@/components/ui/skeleton';
 import { useCandidates } from '@/hooks/api/board';
 
-type FreeAndNearbyProps = { jobId: string; onAssign: (person: Employee) => void };
+type FreeAndNearbyProps = {
+  jobId: string;
+  /** Null leaves dispatch to pick someone by name. */
+  onAssign: (person: Employee | null) => void;
+};
 
 export function FreeAndNearby({ jobId, onAssign }: FreeAndNearbyProps): ReactElement {
   const candidates = useCandidates(jobId);
   return (
     <>
       <SectionLabel>Free and nearby</SectionLabel>
-      <QueryState query={candidates} skeleton={<Skeleton rows={2} />}>
+      <QueryState query={candidates} part>
         {() => (
           <RowGroup>
             {candidates.items.length === 0 && (
@@ -53,6 +56,7 @@ export function FreeAndNearby({ jobId, onAssign }: FreeAndNearbyProps): ReactEle
                 onPress={() => void candidates.fetchNextPage()}
               />
             )}
+            <ListRow icon="search-outline" title="Assign by name" onPress={() => onAssign(null)} />
           </RowGroup>
         )}
       </QueryState>

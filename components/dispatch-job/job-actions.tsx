@@ -8,17 +8,22 @@ import { useAboveTabs } from '@/hooks/use-above-tabs';
 import { CallOffDialog } from './call-off-dialog';
 import { EditJobDialog } from './edit-job-dialog';
 
-const look = { variant: 'secondary', compact: true, className: 'grow basis-[8rem]' } as const;
-
 type JobActionsProps = { job: JobRecord; onOpenJob: (jobId: string) => void };
 
 export function JobActions({ job, onOpenJob }: JobActionsProps): ReactElement {
   const [dialog, setDialog] = useState<'release' | 'edit' | 'cancel'>();
   const openTab = useAboveTabs() ? router.dismissTo : router.navigate;
+  const filled = job.status === 'filled';
+  // Three buttons share a row, and four make two.
+  const look = {
+    variant: 'secondary',
+    compact: true,
+    className: filled ? 'grow basis-[8rem]' : 'grow',
+  } as const;
   const shown = { job, onClose: () => setDialog(undefined) };
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      {job.status === 'filled' && (
+      {filled && (
         <Button {...look} variant="primary" label="Release" onPress={() => setDialog('release')} />
       )}
       {job.status !== 'cancelled' && (

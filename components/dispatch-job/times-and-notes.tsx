@@ -36,10 +36,17 @@ export function TimesAndNotes({ timesFixed, onSubmit }: TimesAndNotesProps): Rea
           {...time}
           name="startTime"
           label="Start"
+          placeholder="e.g. 8:15"
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('endTime')}
         />
-        <TimeField {...time} name="endTime" label="End" onSubmitEditing={onSubmit} />
+        <TimeField
+          {...time}
+          name="endTime"
+          label="End"
+          placeholder="e.g. 3"
+          onSubmitEditing={onSubmit}
+        />
       </View>
       <FormField
         control={control}

@@ -47,7 +47,7 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
     return (
       <Screen {...frame}>
         {progress}
-        {underWay ? <Skeleton /> : <ImportIntro kind={kind} onPick={pick} />}
+        {underWay ? <Skeleton rows={3} /> : <ImportIntro kind={kind} onPick={pick} />}
       </Screen>
     );
   }

@@ -2,7 +2,6 @@ import type { MissingJobs } from '@earlybell/domain/contract/offers';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { describeHidden } from '@/utils/offer-text';
 import { useRemedies } from './use-remedies';
@@ -13,7 +12,9 @@ export function HiddenJobs({ missing }: { missing: MissingJobs }): ReactNode {
   if (hidden.length === 0) return null;
   return (
     <View className="px-1 pt-2">
-      <SectionLabel>Why am I not seeing jobs?</SectionLabel>
+      <Text variant="overline" headingLevel={2}>
+        Why am I not seeing jobs?
+      </Text>
       {hidden.map(({ filter, line }) => (
         <View key={filter} className="flex-row flex-wrap items-center gap-x-3">
           <Text variant="label" className="shrink grow basis-[8rem]">

@@ -6,7 +6,6 @@ import { HeroCard } from '@/components/ui/hero-card';
 import { Pill } from '@/components/ui/pill';
 import type { StatusTone } from '@/constants/theme';
 import { formatOfferDates, formatOfferTimes } from '@/utils/offer-text';
-import { DayAndTimes } from './day-and-times';
 
 const pills: Record<Standing, { label: string; tone: StatusTone }> = {
   open: { label: 'Open', tone: 'info' },
@@ -22,13 +21,10 @@ export function StandingPill({ standing }: { standing: Standing }): ReactElement
 
 export function OfferHero({ offer }: { offer: Offer }): ReactElement {
   return (
-    <HeroCard overline={`${offer.subject} · ${formatGrade(offer.grade)}`} title={offer.school.name}>
-      <DayAndTimes
-        variant="label"
-        tone="onHero"
-        day={formatOfferDates(offer)}
-        times={formatOfferTimes(offer)}
-      />
-    </HeroCard>
+    <HeroCard
+      overline={`${offer.subject} · ${formatGrade(offer.grade)}`}
+      title={offer.school.name}
+      subtitle={[formatOfferDates(offer), formatOfferTimes(offer)]}
+    />
   );
 }

@@ -7,11 +7,11 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { DateTile } from '@/components/ui/date-tile';
+import { Facts } from '@/components/ui/facts';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useFromClock } from '@/hooks/device/use-now';
 import { formatOfferDays, formatOfferTimes } from '@/utils/offer-text';
-import { DayAndTimes } from './day-and-times';
 
 const NEW_FOR_MINUTES = 30;
 
@@ -26,7 +26,7 @@ export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }): Rea
         <View className="shrink grow basis-[7rem]">
           <Text variant="strong">{school.name}</Text>
           <Text variant="label">{`${subject} · ${grade}`}</Text>
-          <DayAndTimes variant="caption" day={day} times={formatOfferTimes(offer)} />
+          <Facts variant="caption" facts={[day, formatOfferTimes(offer)]} />
         </View>
         <View className="items-end gap-1">
           {distanceMiles !== null && (

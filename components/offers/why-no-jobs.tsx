@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
-import { Skeleton } from '@/components/ui/skeleton';
 import { useMissingJobsOf } from '@/hooks/api/offers';
 import { describeHidden, formatFilters } from '@/utils/offer-text';
 
@@ -34,7 +33,7 @@ function Explanation({ missing }: { missing: MissingJobs }): ReactElement {
 /** Lets dispatch answer a registered substitute's "Why am I not seeing jobs?". */
 export function WhyNoJobs({ personId }: { personId: string }): ReactElement {
   return (
-    <QueryState query={useMissingJobsOf(personId)} skeleton={<Skeleton rows={1} />}>
+    <QueryState query={useMissingJobsOf(personId)} part>
       {(missing) => <Explanation missing={missing} />}
     </QueryState>
   );

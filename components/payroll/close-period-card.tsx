@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { DateField } from '@/components/ui/date-field';
 import { QueryState } from '@/components/ui/query-state';
-import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useClosePreview } from '@/hooks/api/payroll';
 import { useDeviceToday } from '@/hooks/device/use-now';
@@ -36,7 +35,7 @@ export function ClosePeriodCard({ closedTo }: { closedTo?: CalendarDate }): Reac
         maxDate={today}
         onChange={setEndDate}
       />
-      <QueryState query={preview} skeleton={<Skeleton rows={1} />}>
+      <QueryState query={preview} part>
         {(totals) =>
           totals.timesheets === 0 ? (
             <Text tone="secondary">Nothing is left to pay up to this day.</Text>

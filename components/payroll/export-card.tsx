@@ -5,7 +5,6 @@ import { PeriodFields, type PeriodChoice } from '@/components/timesheets/period-
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
-import { Skeleton } from '@/components/ui/skeleton';
 import { StatRow } from '@/components/ui/stat-row';
 import { useTimesheetCounts } from '@/hooks/api/timesheets';
 import { FileButtons } from './file-buttons';
@@ -18,7 +17,7 @@ export function ExportCard({ period, onChange }: PeriodChoice): ReactElement {
   return (
     <Card className="gap-3">
       <PeriodFields period={period} onChange={onChange} />
-      <QueryState query={counts} skeleton={<Skeleton rows={1} />}>
+      <QueryState query={counts} part>
         {({ approved, approvedMinutes, pending }) => (
           <>
             <StatRow

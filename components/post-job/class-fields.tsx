@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { QueryState } from '@/components/ui/query-state';
 import { SelectField } from '@/components/ui/select-field';
-import { Skeleton } from '@/components/ui/skeleton';
 import { useConfig } from '@/hooks/api/config';
 import type { TypedJob } from './job-form';
 
@@ -25,7 +24,7 @@ function Choice({ name, label, choices }: ChoiceProps): ReactElement {
 
 export function ClassFields(): ReactElement {
   return (
-    <QueryState query={useConfig()} skeleton={<Skeleton rows={1} />}>
+    <QueryState query={useConfig()} part>
       {({ subjects, grades }) => (
         <View className="flex-row flex-wrap gap-2.5">
           <Choice name="subject" label="Subject" choices={subjects} />

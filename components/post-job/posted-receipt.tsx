@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { DetailList } from '@/components/ui/detail-row';
 import { QueryState } from '@/components/ui/query-state';
-import { Skeleton } from '@/components/ui/skeleton';
 import { SuccessReceipt } from '@/components/ui/success-receipt';
 import { useJobRecord } from '@/hooks/api/board';
 import { formatDates } from '@/utils/format-dates';
@@ -25,7 +24,7 @@ export function PostedReceipt({ job, onNext }: PostedReceiptProps): ReactElement
           : 'Alerts are going out to the substitutes who match.'
       }
     >
-      <QueryState query={record} skeleton={<Skeleton rows={2} />}>
+      <QueryState query={record} part>
         {({ days }) => (
           <DetailList
             rows={[

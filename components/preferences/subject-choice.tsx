@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { QueryState } from '@/components/ui/query-state';
-import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useConfig } from '@/hooks/api/config';
 import { toggled } from '@/utils/toggled';
@@ -18,7 +17,7 @@ export function SubjectChoice({ value, onChange }: SubjectChoiceProps): ReactEle
         <Text variant="heading">Subjects</Text>
         <Text variant="caption">Pick none to see all</Text>
       </View>
-      <QueryState query={config} skeleton={<Skeleton rows={1} />}>
+      <QueryState query={config} part>
         {({ subjects }) => (
           <ChipGroup label="Subjects">
             {/* A chosen subject that the employer has since dropped can still be unticked. */}

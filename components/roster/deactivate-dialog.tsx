@@ -6,7 +6,6 @@ import { RowGroup } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
-import { Skeleton } from '@/components/ui/skeleton';
 import { useChangeEmployee, useReopenableJobs } from '@/hooks/api/roster';
 import { formatJobTimes } from '@/utils/job-text';
 
@@ -62,7 +61,7 @@ export function DeactivateDialog({
       }}
     >
       {person.role === 'substitute' && (
-        <QueryState query={reopenable} skeleton={<Skeleton rows={1} />}>
+        <QueryState query={reopenable} part>
           {({ jobs }) => <Reopening jobs={jobs} />}
         </QueryState>
       )}

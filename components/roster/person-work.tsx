@@ -7,7 +7,6 @@ import { Card, RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionLabel } from '@/components/ui/section-label';
-import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { usePersonAssignments } from '@/hooks/api/assignments';
 import { formatJobTimes } from '@/utils/job-text';
@@ -59,7 +58,7 @@ export function PersonWork({ personId, when }: PersonWorkProps): ReactElement {
   return (
     <>
       <SectionLabel>{label}</SectionLabel>
-      <QueryState query={assignments} skeleton={<Skeleton rows={1} />}>
+      <QueryState query={assignments} part>
         {() =>
           rows.length === 0 ? (
             <Card>

@@ -15,12 +15,24 @@ const tabs = [
 ] as const;
 
 const views = {
-  everyone: { filter: {}, nobody: 'Nobody is on the roster' },
+  everyone: {
+    filter: {},
+    empty: { title: 'Nobody is on the roster', message: 'Add an employee, or import a file.' },
+  },
   unregistered: {
     filter: { rosterStatus: 'active', registered: false },
-    nobody: 'Everyone has registered',
+    empty: {
+      title: 'Everyone has registered',
+      message: 'People that you add wait here until they do.',
+    },
   },
-  inactive: { filter: { rosterStatus: 'inactive' }, nobody: 'Nobody is inactive' },
+  inactive: {
+    filter: { rosterStatus: 'inactive' },
+    empty: {
+      title: 'Nobody is inactive',
+      message: 'To deactivate someone, open them under Everyone.',
+    },
+  },
 } as const;
 
 export function RosterList(): ReactElement {
@@ -38,11 +50,11 @@ export function RosterList(): ReactElement {
         search ? (
           <EmptyState
             icon="search-outline"
-            title="Nobody matches that search"
+            title="No employees match"
             message="Try part of a name or of an employee ID."
           />
         ) : (
-          <EmptyState icon="people-outline" title={views[tab].nobody} />
+          <EmptyState icon="people-outline" {...views[tab].empty} />
         )
       }
       renderRow={(person) => <RosterRow person={person} />}

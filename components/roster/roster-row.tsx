@@ -24,10 +24,10 @@ export const RosterRow = memo(function RosterRow({ person }: { person: Employee 
         </View>
         {wide && (
           <>
-            <Text variant="label" numberOfLines={1} className="w-1/3">
+            <Text variant="label" numberOfLines={1} className="w-1/3 shrink-0">
               {person.email}
             </Text>
-            <Text variant="label" className="w-1/6">
+            <Text variant="label" className="w-1/6 shrink-0">
               {person.phoneE164 && formatPhone(person.phoneE164)}
             </Text>
           </>

@@ -19,18 +19,25 @@ function NoSchools({ search, retired }: { search: string; retired: boolean }): R
     return (
       <EmptyState
         icon="search-outline"
-        title="No school matches that search"
+        title="No schools match"
         message="Try another part of its name."
       />
     );
   }
-  if (retired) return <EmptyState icon="archive-outline" title="No school is retired" />;
+  if (retired)
+    return (
+      <EmptyState
+        icon="archive-outline"
+        title="No retired schools"
+        message="To retire a school, open it under In use."
+      />
+    );
   return (
     <EmptyState
       icon="school-outline"
       title="No schools yet"
       message="Add them one at a time, or import a district’s list as it is."
-      action={{ label: 'Import a list', onPress: () => router.push('/dispatch/schools/import') }}
+      action={{ label: 'Import schools', onPress: () => router.push('/dispatch/schools/import') }}
     />
   );
 }

@@ -28,7 +28,7 @@ export function JobSettings({ profile }: { profile: ProfileForm }): ReactElement
   }
 
   return (
-    <QueryState query={preferences}>
+    <QueryState query={preferences} part>
       {(saved) => (
         <>
           <RowGroup>

@@ -2,14 +2,13 @@ import { shiftPeriod, weekOf } from '@earlybell/domain/period';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
+import { HeaderButton } from '@/components/ui/header-button';
 import { IconButton } from '@/components/ui/icon-button';
-import { useHasSidebar } from '@/components/ui/layout-context';
 import { Sheet } from '@/components/ui/sheet';
 import { useDeviceToday } from '@/hooks/device/use-now';
 import { PeriodFields, type PeriodChoice } from './period-fields';
 
 export function PeriodActions({ period, onChange }: PeriodChoice): ReactElement {
-  const PayrollButton = useHasSidebar() ? Button : IconButton;
   return (
     <>
       <IconButton
@@ -22,7 +21,7 @@ export function PeriodActions({ period, onChange }: PeriodChoice): ReactElement 
         label="Next period"
         onPress={() => onChange(shiftPeriod(period, 1))}
       />
-      <PayrollButton
+      <HeaderButton
         icon="download-outline"
         label="Export payroll"
         onPress={() => router.push({ pathname: '/dispatch/payroll', params: { ...period } })}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { HoursStrip } from '@/components/hours/hours-strip';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
+import { Facts } from '@/components/ui/facts';
 import { useHasSidebar } from '@/components/ui/layout-context';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -58,9 +59,10 @@ export const TimesheetCard = memo(function TimesheetCard({
             </Text>
             <TimesheetPill timesheet={timesheet} />
           </View>
-          <Text variant="caption">
-            {`${formatDate(job.date)} · ${job.school.name} · ${formatJobTimes(job)}`}
-          </Text>
+          <Facts
+            variant="caption"
+            facts={[formatDate(job.date), formatJobTimes(job), job.school.name]}
+          />
         </Touchable>
         {!wide && <Divider />}
         <View className={classNames('gap-1', wide && 'w-[20rem]')}>

@@ -70,7 +70,8 @@ export function AuthScreen({
             className={classNames('bg-card', wide ? 'rounded-sheet' : 'grow rounded-t-sheet')}
             style={{ paddingBottom: wide ? 0 : insets.bottom }}
           >
-            <View className="w-full max-w-dialog gap-gutter self-center px-6 py-7">
+            {/* A browser’s password manager looks for a form. */}
+            <View role="form" className="w-full max-w-dialog gap-gutter self-center px-6 py-7">
               <View className="gap-1">
                 <Text variant="title">{title}</Text>
                 {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}

@@ -24,7 +24,12 @@ export function Avatar({ name }: { name: string }): ReactElement {
         onNavy ? 'bg-white/15' : 'bg-action-tint',
       )}
     >
-      <Text weight="bold" tone={onNavy ? 'inverse' : 'info'} maxFontSizeMultiplier={1.2}>
+      <Text
+        weight="bold"
+        tone={onNavy ? 'inverse' : 'info'}
+        maxFontSizeMultiplier={1.2}
+        className="web:text-[length:min(0.9375rem,18px)]"
+      >
         {initialsOf(name)}
       </Text>
     </View>

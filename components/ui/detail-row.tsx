@@ -10,11 +10,9 @@ export type Detail = { label: string; value: string; tone?: Tone };
 
 export function DetailRow({ label, value, tone }: Detail): ReactElement {
   return (
-    <View accessible className="flex-row items-center justify-between gap-4 py-3">
-      <View className="max-w-[50%]">
-        <Text variant="label">{label}</Text>
-      </View>
-      <Text variant="strong" tone={tone} className="min-w-0 flex-1 text-right">
+    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-4 py-3">
+      <Text variant="label">{label}</Text>
+      <Text variant="strong" tone={tone}>
         {value}
       </Text>
     </View>

@@ -5,20 +5,16 @@ import { useAnnouncement } from '@/hooks/device/use-announcement';
 
 import { EmptyState } from './empty-state';
 
-type ErrorStateProps = { title?: string; message: string; onRetry: () => void };
+type ErrorStateProps = { message: string; onRetry: () => void };
 
-export function ErrorState({
-  title = 'That didn’t load',
-  message,
-  onRetry,
-}: ErrorStateProps): ReactElement {
+export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement {
   useAnnouncement(message);
   return (
     <View role="alert">
       <EmptyState
         icon="alert-circle-outline"
         tone="danger"
-        title={title}
+        title="That didn’t load"
         message={message}
         action={{ label: 'Retry', onPress: onRetry }}
       />

@@ -79,6 +79,8 @@ function FloatingTabBar({
       className="absolute bottom-0 w-full max-w-column self-center px-gutter"
       style={{ paddingBottom: Math.max(insets.bottom, spacing.gutter) }}
     >
+      {/* Rows slide under the bar, and do not come out again below it. */}
+      <View className="absolute inset-x-0 bottom-0 top-8 bg-sheet" />
       <View
         role="tablist"
         className="flex-row rounded-bar bg-card p-1.5"

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Facts } from './facts';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -8,7 +9,7 @@ import { Touchable } from './touchable';
 type HeroCardProps = {
   overline?: string;
   title?: string;
-  subtitle?: string;
+  subtitle?: string | string[];
   children?: ReactNode;
   onPress?: () => void;
 };
@@ -37,11 +38,7 @@ export function HeroCard({
             {title}
           </Text>
         ) : null}
-        {subtitle ? (
-          <Text variant="label" tone="onHero">
-            {subtitle}
-          </Text>
-        ) : null}
+        {subtitle ? <Facts variant="label" tone="onHero" facts={[subtitle].flat()} /> : null}
         {children}
       </View>
     </>

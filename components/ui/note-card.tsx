@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Card } from './card';
-import { SectionLabel } from './section-label';
 import { Text } from './text';
 
 /** Someone's own words under a label. With no words it takes no room. */
@@ -9,7 +8,9 @@ export function NoteCard({ label, note }: { label: string; note: string | null }
   if (!note) return null;
   return (
     <Card className="gap-1.5">
-      <SectionLabel>{label}</SectionLabel>
+      <Text variant="overline" headingLevel={2}>
+        {label}
+      </Text>
       <Text selectable>{note}</Text>
     </Card>
   );

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { Banner } from './banner';
 import { EmptyState } from './empty-state';
 import { ErrorState } from './error-state';
+import { FailureBanner } from './failure-banner';
 import { Skeleton } from './skeleton';
 
 /** The part of a react-query result that the kit reads. */
@@ -14,14 +16,22 @@ export type Query<Data> = {
 
 type QueryStateProps<Data> = {
   query: Query<Data>;
+  /** For one part of a screen, whose wait or failure should take no more room than the part. */
+  part?: boolean;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 };
 
+const waiting = {
+  icon: 'cloud-offline-outline',
+  message: 'This will load as soon as you reconnect.',
+} as const;
+
 /** Data wins over a later failure, so a cached copy stays readable. */
 export function QueryState<Data>({
   query,
-  skeleton = <Skeleton />,
+  part,
+  skeleton = <Skeleton rows={part ? 1 : 3} />,
   children,
 }: QueryStateProps<Data>): ReactNode {
   const { data, error, fetchStatus, refetch } = query;
@@ -29,17 +39,16 @@ export function QueryState<Data>({
 
   if (data !== undefined) return children(data);
   if (fetchStatus === 'paused') {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="warning"
-        title="You’re offline"
-        message="This will load as soon as you reconnect."
-        action={{ label: 'Retry', onPress: retry }}
-      />
+    return part ? (
+      <Banner {...waiting} tone="neutral" />
+    ) : (
+      <EmptyState {...waiting} tone="warning" title="You’re offline" />
     );
   }
-  if (error && fetchStatus === 'idle')
-    return <ErrorState message={error.message} onRetry={retry} />;
-  return skeleton;
+  if (!error || fetchStatus === 'fetching') return skeleton;
+  return part ? (
+    <FailureBanner error={error} onRetry={retry} />
+  ) : (
+    <ErrorState message={error.message} onRetry={retry} />
+  );
 }

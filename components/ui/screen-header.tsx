@@ -55,7 +55,7 @@ export function ScreenHeader({
           ) : null}
         </View>
         {/* The hero gives way when large text or the keyboard leaves the page too little room. */}
-        <ScrollArea alwaysBounceVertical={false}>
+        <ScrollArea alwaysBounceVertical={false} className="rounded-b-card">
           <Slot space="above">{hero}</Slot>
         </ScrollArea>
       </View>

@@ -7,7 +7,6 @@ import { classNames } from '@/utils/class-names';
 import { ListRow } from './list-row';
 import { QueryState, type Query } from './query-state';
 import { SearchField } from './search-field';
-import { Skeleton } from './skeleton';
 import { Text } from './text';
 
 const MATCHES_SHOWN = 5;
@@ -113,7 +112,7 @@ export function SearchPicker<Item extends { id: string }>({
           aria-label="Matches"
           className="overflow-hidden rounded-field border border-line"
         >
-          <QueryState query={matches} skeleton={<Skeleton rows={1} />}>
+          <QueryState query={matches} part>
             {() =>
               items.length === 0 ? (
                 <Text role="status" variant="label" className="p-3">

@@ -64,9 +64,11 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
                 <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
               </View>
               <ScrollArea>
-                <View className="gap-3 px-5 pb-5 pt-1">{children}</View>
+                <View className={classNames('gap-3 px-5 pt-1', footer ? 'pb-2' : 'pb-5')}>
+                  {children}
+                </View>
               </ScrollArea>
-              {footer ? <View className="gap-2.5 px-5 pb-5 pt-1">{footer}</View> : null}
+              {footer ? <View className="gap-2.5 px-5 pb-5 pt-3">{footer}</View> : null}
             </View>
           </View>
         </KeyboardAvoidingView>

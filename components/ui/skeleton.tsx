@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from './card';
 import { Pulse } from './motion';
 
-export function Skeleton({ rows = 3 }: { rows?: number }): ReactElement {
+export function Skeleton({ rows }: { rows: number }): ReactElement {
   return (
     <Pulse>
       <View accessible role="progressbar" aria-label="Loading" className="gap-3">

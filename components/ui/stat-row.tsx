@@ -22,7 +22,7 @@ function StripStat({ label, value, tone }: Stat): ReactElement {
 
 function HeroStat({ label, value }: Stat): ReactElement {
   return (
-    <View accessible className="min-w-[14%] grow">
+    <View accessible className="min-w-[22%] grow max-[359px]:min-w-0">
       <Text variant="display" tone="inverse" className="max-[359px]:text-headline">
         {value}
       </Text>

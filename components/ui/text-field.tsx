@@ -69,7 +69,7 @@ export function TextField({
           className={classNames(
             'min-w-0 flex-1 rounded-field py-3 pr-3 text-[1rem] web:outline-none',
             icon ? 'pl-10' : 'pl-3',
-            input.multiline ? 'min-h-24' : 'min-h-[46px]',
+            input.multiline ? 'min-h-[4.5rem]' : 'min-h-[46px]',
           )}
           // Inline, because Tailwind's reset outranks a colour class while the field is empty.
           style={{ fontFamily: fonts.regular, color: colors.ink.DEFAULT }}

@@ -28,7 +28,7 @@ export function UnderlineTabs<Value extends string>({
             aria-selected={selected}
             onPress={() => onChange(tab.value)}
             className={classNames(
-              '-mb-px grow basis-[4.5rem] items-center justify-center border-b-2 px-1',
+              '-mb-px min-w-[5.25rem] max-w-full grow items-center justify-center border-b-2 px-1',
               selected ? 'border-action' : 'border-transparent',
             )}
           >
