@@ -3,6 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AuthScreen } from '@/components/ui/auth-screen';
 import { Button } from '@/components/ui/button';
+import { ConcealedContext } from '@/components/ui/overlay';
 import { lockAfterAbsences, unlock } from '@/hooks/auth/app-lock';
 import { useMe } from '@/hooks/auth/use-me';
 import { useStoreState } from '@/store';
@@ -23,10 +24,13 @@ function LockScreen(): ReactElement {
 export function AppLock({ children }: { children: ReactNode }): ReactElement {
   const appLock = useStoreState((state) => state.session.appLock);
   useEffect(() => (appLock === 'unlocked' ? lockAfterAbsences() : undefined), [appLock]);
+  const locked = appLock === 'locked';
   return (
     <>
-      <View style={{ flex: 1, display: appLock === 'locked' ? 'none' : 'flex' }}>{children}</View>
-      {appLock === 'locked' && <LockScreen />}
+      <View style={{ flex: 1, display: locked ? 'none' : 'flex' }}>
+        <ConcealedContext value={locked}>{children}</ConcealedContext>
+      </View>
+      {locked && <LockScreen />}
     </>
   );
 }

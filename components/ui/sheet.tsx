@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { classNames } from '@/utils/class-names';
 
 import { IconButton } from './icon-button';
 import { OnNavyContext } from './layout-context';
+import { Overlay } from './overlay';
 import { ScrollArea } from './scroll-area';
 import { Text } from './text';
 
@@ -24,16 +25,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      visible={visible}
-      aria-label={title}
-      onRequestClose={onClose}
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
+    <Overlay visible={visible} label={title} onClose={onClose}>
       <OnNavyContext value={false}>
         <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ink/50">
           <View
@@ -73,6 +65,6 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
           </View>
         </KeyboardAvoidingView>
       </OnNavyContext>
-    </Modal>
+    </Overlay>
   );
 }

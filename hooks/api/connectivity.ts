@@ -22,17 +22,19 @@ async function reachabilityTest(response: Response): Promise<boolean> {
   return success;
 }
 
+// Before Bugsnag starts NetInfo: unset, it would probe Google, and setting it drops its listeners.
+NetInfo.configure({
+  reachabilityUrl: `${SERVER_URL}/api${serviceRoutes.health.path}`,
+  reachabilityMethod: 'GET',
+  reachabilityTest,
+  reachabilityShortTimeout: 3_000,
+  reachabilityLongTimeout: 120_000,
+  reachabilityRequestTimeout: 10_000,
+  useNativeReachability: false,
+});
+
 /** Tells react-query when the app is online and in front, until the result is called. */
 export function watchConnectivity(): () => void {
-  NetInfo.configure({
-    reachabilityUrl: `${SERVER_URL}/api${serviceRoutes.health.path}`,
-    reachabilityMethod: 'GET',
-    reachabilityTest,
-    reachabilityShortTimeout: 3_000,
-    reachabilityLongTimeout: 120_000,
-    reachabilityRequestTimeout: 10_000,
-    useNativeReachability: false,
-  });
   // Only a "no" is believed: Android's events carry its own "yes" about the internet at large.
   const stopListening = NetInfo.addEventListener(({ isInternetReachable }) => {
     if (isInternetReachable === false) onlineManager.setOnline(false);

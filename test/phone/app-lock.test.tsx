@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '@earlybell/domain/instant';
 import { screen } from '@testing-library/react-native';
 import * as LocalAuthentication from 'expo-local-authentication';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { api, openApp, setAppState, tap } from './support/phone';
 
 jest.mock('expo-local-authentication');
@@ -82,4 +82,16 @@ test('the password is always a way in, and the next sign-in has no lock', async 
   expect(await screen.findByLabelText('Password')).toBeVisible();
   await openApp('/settings', api.addSubstitute());
   expect(showing()).toBe('Settings');
+});
+
+test('a sheet that was left open does not show over the lock', async () => {
+  const openModals = () => screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
+  await turnLockOn();
+  await tap(/Delete my data/);
+  await comeBackAfter(5);
+  expect(openModals()).toHaveLength(0);
+
+  recognise(true);
+  await tap('Unlock');
+  expect(openModals()).toHaveLength(1);
 });

@@ -2,10 +2,14 @@ import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import '@/hooks/api/connectivity';
 import { queryClient } from '@/hooks/api/query-client';
 import { chicagoTime, HOME } from '../support/chicago';
 import { setLocationPermission } from './support/native-modules';
 import { api, openApp, pass, setAppState, tap } from './support/phone';
+
+// NetInfo is set up as the app loads, before anything can start it.
+const { reachabilityUrl, reachabilityTest } = jest.mocked(NetInfo.configure).mock.lastCall![0];
 
 const AT_THE_DOOR = chicagoTime('07:55');
 
@@ -86,7 +90,6 @@ test('after a cold start with no network Punch In works, and is sent once our se
   await screen.findByText('Waiting for a connection');
 
   regainSignal();
-  const { reachabilityUrl, reachabilityTest } = jest.mocked(NetInfo.configure).mock.lastCall![0];
   await act(async () => reachabilityTest!(await fetch(reachabilityUrl!)));
   await screen.findByText('Sent');
   expect(await received()).toMatchObject([{ at: AT_THE_DOOR, ...HOME }]);
