@@ -13,6 +13,8 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 export const CONNECT_TIMEOUT_MS = 5_000;
 // A server that is cut off in the middle of a transaction must not keep its locks.
 const ABANDONED_AFTER_MS = 30_000;
+// Shorter, or each of its transactions that was waiting would take the lock and be abandoned in turn.
+const LOCK_WAIT_MS = 25_000;
 const casing = 'snake_case';
 
 const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
@@ -48,6 +50,7 @@ export function openDatabase(url: string, logger: Logger): Database {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: ABANDONED_AFTER_MS,
+    lock_timeout: LOCK_WAIT_MS,
   });
   // Without a listener on the pool and on each client, a dropped connection ends the process.
   pool.on('error', () => undefined);

@@ -11,8 +11,8 @@ export function violates(error: unknown, constraint: string): boolean {
 }
 
 // SQLSTATE classes: connection exception, refused login, no such database, insufficient resources,
-// operator intervention. Then: read-only, ended for idling, closed to connections.
-const awayStates = /^(08|28|3D|53|57|25006|25P03|55000)/;
+// operator intervention. Then: read-only, ended for idling, closed to connections, locked too long.
+const awayStates = /^(08|28|3D|53|57|25006|25P03|55000|55P03)/;
 // pg gives these no code.
 const awayMessages =
   /^(Connection terminated|timeout exceeded|Client has encountered|Client was closed)/;

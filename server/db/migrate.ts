@@ -10,6 +10,7 @@ const MIGRATIONS_FOLDER = 'server/db/migrations';
 export async function migrateDatabase({ $client: pool }: Database): Promise<void> {
   const client = await pool.connect();
   try {
+    await client.query('set lock_timeout = 0');
     await client.query("select pg_advisory_lock(hashtext('earlybell migrations'))");
     await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_FOLDER });
     await runMigrations({ pgPool: pool, logger: new Logger(() => () => undefined) });
