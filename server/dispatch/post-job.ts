@@ -1,16 +1,16 @@
 import type { NewJob } from '@earlybell/domain/contract/dispatch';
-import type { DispatchJob, School } from '@earlybell/domain/contract/shapes';
+import type { DispatchJob } from '@earlybell/domain/contract/shapes';
 import { checkCanBeOpen, checkedSpan, checkInReach } from '@earlybell/domain/posting';
-import { notFound, ruleRefusal } from '@earlybell/domain/refusal';
+import { ruleRefusal } from '@earlybell/domain/refusal';
 import { dateAt } from '@earlybell/domain/school-time';
 import { eq, sql } from 'drizzle-orm';
 import { queueJobAlerts } from '../alerts/queue-alerts';
 import type { Transaction } from '../db/database';
-import { jobs, schools } from '../db/schema';
+import { jobs } from '../db/schema';
 import { recordHistory } from '../jobs/history';
 import { insertPosting } from '../jobs/insert-posting';
 import { announce } from '../live/announce';
-import { schoolColumns } from '../schools/school-rows';
+import { holdSchool } from '../schools/school-rows';
 import { assignDays, lockAssignee } from './assign-job';
 import { idsOf, readJob, type JobChange } from './job-change';
 
@@ -20,18 +20,6 @@ async function alreadyPosted(tx: Transaction, jobId: string): Promise<boolean> {
   return (await tx.$count(jobs, eq(jobs.id, jobId))) > 0;
 }
 
-async function schoolInUse(tx: Transaction, schoolId: string): Promise<School> {
-  const [school] = await tx
-    .select({ ...schoolColumns, retired: schools.retired })
-    .from(schools)
-    .where(eq(schools.id, schoolId))
-    // A move to another time zone waits, and then finds this job.
-    .for('share');
-  if (!school) throw notFound('school');
-  if (school.retired) throw ruleRefusal('retired', `${school.name} is retired, and takes no jobs.`);
-  return school;
-}
-
 export async function postJob(
   change: JobChange,
   { id, schoolId, moreDates, assignTo, notes, ...fields }: NewJob,
@@ -39,7 +27,8 @@ export async function postJob(
   const { context, tx, actorId, now } = change;
   if (await alreadyPosted(tx, id)) return readJob(tx, id);
 
-  const school = await schoolInUse(tx, schoolId);
+  const school = await holdSchool(tx, schoolId);
+  if (school.retired) throw ruleRefusal('retired', `${school.name} is retired, and takes no jobs.`);
   const dates = [...new Set([fields.date, ...(moreDates ?? [])])].sort();
   const planned = dates.map((date) => {
     const day = { ...fields, date, ...checkedSpan({ ...fields, date }, school.timeZone) };

@@ -71,3 +71,10 @@ test('a job keeps its history across releases', async () => {
     { action: 'cancelled', at: server.clock.now() },
   ]);
 });
+
+test('the copy is in the school’s present time zone, though the punched job kept its old one', async () => {
+  const job = await server.addAssignment(await server.addSubstitute(), { punched: ['08:00'] });
+  const boston = { lat: 42.39, lng: -71 };
+  await (await server.addDispatcher()).patch(`/dispatch/schools/${job.schoolId}`, boston);
+  expect((await desk.act('release', job)).body.startsAt).toBe('2027-03-08T13:00:00.000Z');
+});

@@ -1,3 +1,7 @@
+import type { DispatchSchool } from '@earlybell/domain/contract/schools';
+import { notFound } from '@earlybell/domain/refusal';
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../db/database';
 import { schools } from '../db/schema';
 
 /** Selects a `School`. */
@@ -13,3 +17,17 @@ export const schoolColumns = {
 
 /** Selects a `DispatchSchool`. */
 export const dispatchSchoolColumns = { ...schoolColumns, retired: schools.retired };
+
+/**
+ * For whatever adds jobs at a school: a move to another time zone waits, and then finds them.
+ * Take it before any lock on a person or a job.
+ */
+export async function holdSchool(tx: Transaction, schoolId: string): Promise<DispatchSchool> {
+  const [school] = await tx
+    .select(dispatchSchoolColumns)
+    .from(schools)
+    .where(eq(schools.id, schoolId))
+    .for('share');
+  if (!school) throw notFound('school');
+  return school;
+}
