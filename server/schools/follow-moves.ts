@@ -13,7 +13,7 @@ import { announce } from '../live/announce';
 import { loadPunches } from '../timesheets/punch-rows';
 import { refreshTimesheets } from '../timesheets/refresh-timesheets';
 
-const unsettled = sql`(${jobs.status} = 'open' or exists (select from ${timesheets}
+const unsettled = sql`(${jobs.status} in ('open', 'filled') or exists (select from ${timesheets}
   where ${timesheets.jobId} = ${jobs.id} and ${timesheets.status} = 'pending'))`;
 
 const cannotMove = (job: Job, code: string, outcome: string): Refusal =>

@@ -114,6 +114,13 @@ test.each([
   },
 );
 
+test('an unworked job follows a move even if its empty timesheet was approved', async () => {
+  const job = await server.addAssignment(await server.addSubstitute(), { date: TOMORROW });
+  await dispatch.post(`/dispatch/timesheets/${job.id}/approve`, { minutesWorked: 0 });
+  await dispatch.patch(`${SCHOOLS}/${job.schoolId}`, BOSTON);
+  expect((await storedJob(job.id)).startsAt).toBe(instantAt(TOMORROW, '08:00', 'America/New_York'));
+});
+
 test('a move that would double-book someone is refused whole', async () => {
   const school = await server.addSchool({ name: 'Otis' });
   const ana = await server.addSubstitute();
