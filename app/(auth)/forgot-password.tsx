@@ -1,13 +1,13 @@
 import { CODE_DIGITS } from '@earlybell/domain/contract/accounts';
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { NewPasswordForm } from '@/components/auth/new-password-form';
 import { ResetRequestForm } from '@/components/auth/reset-request-form';
 import { AuthScreen } from '@/components/ui/auth-screen';
 
 export default function ForgotPasswordScreen(): ReactElement {
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  // In the address, since a phone's browser may reload the page during the trip to the mail app.
+  const { email = '', sentTo } = useLocalSearchParams<{ email?: string; sentTo?: string }>();
 
   return sentTo ? (
     <AuthScreen
@@ -23,7 +23,7 @@ export default function ForgotPasswordScreen(): ReactElement {
       subtitle="We will email you a code to choose a new one."
       back="/sign-in"
     >
-      <ResetRequestForm email={email} onSent={setSentTo} />
+      <ResetRequestForm email={email} onSent={(address) => router.setParams({ sentTo: address })} />
     </AuthScreen>
   );
 }

@@ -3,6 +3,7 @@ import { SignOutButton } from '@/components/auth/sign-out-button';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { AppLockSetting } from '@/components/settings/app-lock-setting';
 import { ProfileCard, ProfileHero } from '@/components/settings/profile';
+import { DiscardGuard } from '@/components/ui/discard-guard';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useProfileForm } from '@/hooks/auth/use-profile-form';
@@ -22,6 +23,7 @@ export default function DispatchSettingsScreen(): ReactElement {
       <SectionLabel>Account</SectionLabel>
       <AppLockSetting />
       <SignOutButton />
+      <DiscardGuard unsaved={profile.formState.isDirty} />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import type { Assignment } from '@earlybell/domain/contract/shapes';
 import type { Instant } from '@earlybell/domain/instant';
 import { punchInOpensAt } from '@earlybell/domain/punches';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { DayPlan } from '@/components/hours/day-plan';
 import { HoursStrip } from '@/components/hours/hours-strip';
 import { PunchRow } from '@/components/hours/punch-row';
 import { RowGroup } from '@/components/ui/card';
@@ -13,7 +14,7 @@ import { HoursWrong } from './hours-wrong';
 
 type HoursCardProps = { assignment: Assignment; now: Instant };
 
-export function HoursCard({ assignment, now }: HoursCardProps): ReactElement {
+export function HoursCard({ assignment, now }: HoursCardProps): ReactNode {
   const { job, punches, timesheet } = assignment;
   const queuedIds = useQueuedPunches().map(({ punch }) => punch.id);
   const sent = { trailing: <Pill label="Sent" tone="success" /> };
@@ -21,6 +22,9 @@ export function HoursCard({ assignment, now }: HoursCardProps): ReactElement {
     note: useOnline() ? 'On its way to dispatch' : 'Waiting for a connection',
     trailing: <Pill label="Queued" tone="warning" />,
   };
+  if (punches.length === 0 && now < punchInOpensAt(job))
+    return job.status !== 'cancelled' && <DayPlan job={job} />;
+
   return (
     <RowGroup>
       <View role="status" className="py-3">
@@ -34,7 +38,7 @@ export function HoursCard({ assignment, now }: HoursCardProps): ReactElement {
           {...(punch.source === 'device' && (queuedIds.includes(punch.id) ? queued : sent))}
         />
       ))}
-      {now >= punchInOpensAt(job) && <HoursWrong assignment={assignment} />}
+      <HoursWrong assignment={assignment} />
     </RowGroup>
   );
 }

@@ -13,7 +13,7 @@ export function JobHero({ job }: { job: BoardJob }): ReactElement {
     <HeroCard
       overline={`${day} · ${formatJobTimes(job)}`}
       title={job.school.name}
-      subtitle={[formatClass(job), job.school.address]}
+      subtitle={`${formatClass(job)}\n${job.school.address}`}
     />
   );
 }

@@ -44,7 +44,7 @@ export function TimesAndNotes({ timesFixed, onSubmit }: TimesAndNotesProps): Rea
           {...time}
           name="endTime"
           label="End"
-          placeholder="e.g. 3"
+          placeholder="e.g. 3:15"
           onSubmitEditing={onSubmit}
         />
       </View>

@@ -65,7 +65,7 @@ export function PostJobForm({ like, onPosted }: PostJobFormProps): ReactElement 
     <FormProvider {...form}>
       {like ? <PostAgain key={like} jobId={like} halfTyped={isDirty} onCopy={copy} /> : null}
       <Card className="gap-3">
-        <SchoolField autoFocus={atDesk && !like} />
+        <SchoolField autoFocus={atDesk} />
         <ClassFields />
         <DatesField />
         <TimesAndNotes onSubmit={form.submit} />

@@ -59,10 +59,10 @@ export const TimesheetCard = memo(function TimesheetCard({
             </Text>
             <TimesheetPill timesheet={timesheet} />
           </View>
-          <Facts
-            variant="caption"
-            facts={[formatDate(job.date), formatJobTimes(job), job.school.name]}
-          />
+          <View className={wide ? 'flex-row flex-wrap items-baseline gap-x-2.5' : undefined}>
+            <Text variant="label">{job.school.name}</Text>
+            <Facts variant="caption" facts={[formatDate(job.date), formatJobTimes(job)]} />
+          </View>
         </Touchable>
         {!wide && <Divider />}
         <View className={classNames('gap-1', wide && 'w-[20rem]')}>

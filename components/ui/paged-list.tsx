@@ -3,8 +3,8 @@ import { FlatList, View, type FlatListProps } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/device/use-pull-to-refresh';
 
-import { Banner } from './banner';
 import { Divider } from './divider';
+import { FailureBanner } from './failure-banner';
 import { useContentStyle } from './layout-context';
 import { QueryState } from './query-state';
 import { Skeleton } from './skeleton';
@@ -60,14 +60,10 @@ export function PagedList<Item>({
     return item && renderItem(item, index);
   }
 
-  const failure = data !== undefined && error !== null && fetchStatus === 'idle' && (
-    <Banner
-      tone="danger"
-      message={error.message}
-      action={{
-        label: 'Retry',
-        onPress: isFetchNextPageError ? loadMore : pullToRefresh.onRefresh,
-      }}
+  const failure = data !== undefined && fetchStatus === 'idle' && (
+    <FailureBanner
+      error={error}
+      onRetry={isFetchNextPageError ? loadMore : pullToRefresh.onRefresh}
     />
   );
 

@@ -49,6 +49,7 @@ export function SearchPicker<Item extends { id: string }>({
   value,
   onChange,
   onSubmit,
+  autoFocus,
   search,
   matches,
   titleOf,
@@ -71,6 +72,13 @@ export function SearchPicker<Item extends { id: string }>({
     onChange(item);
     if (Platform.OS !== 'web') input.current?.blur();
   }
+
+  // A moment late, so that a sheet can first note where the focus is to return.
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => input.current?.focus());
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   useEffect(() => {
     if (enterIsWaiting.current && highlighted) pick(highlighted);

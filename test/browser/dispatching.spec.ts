@@ -51,6 +51,7 @@ test('a job is posted by keyboard alone, and only once though the reply is lost'
   });
 
   await expect(button(page, 'Subject: Choose')).toBeVisible();
+  await expect(field(page, 'School')).toBeFocused();
   await press(...'lake', 'Enter');
   await expect(field(page, 'School')).toHaveValue('Lakeview Middle School');
   await press('Tab', 'Tab', 'm', 'Tab', '7', 'Tab', 'Tab', 'Space');

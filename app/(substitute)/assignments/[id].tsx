@@ -35,7 +35,7 @@ export default function AssignmentScreen(): ReactElement {
           <HeroCard
             overline={`${formatJobDay(job, now)} · ${formatJobTimes(job)}`}
             title={job.school.name}
-            subtitle={[formatClass(job), job.school.address]}
+            subtitle={`${formatClass(job)}\n${job.school.address}`}
           />
         )
       }

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { DiscardDialog } from '@/components/ui/discard-dialog';
+import { DiscardDialog } from './discard-dialog';
 
 /** Asks before Back throws away what has not been saved. */
 export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | null {
