@@ -13,6 +13,7 @@ import { recordHistory } from '../jobs/history';
 import type { LockedJob } from '../jobs/job-rows';
 import { announce } from '../live/announce';
 import { lockEmployee } from '../roster/employee-rows';
+import { holdSchool } from '../schools/school-rows';
 import { refreshTimesheets } from '../timesheets/refresh-timesheets';
 import { lockPosting, readJob, statusRefusal, type JobChange } from './job-change';
 
@@ -49,8 +50,10 @@ export async function editJob(
   edit: JobEdit,
 ): Promise<DispatchJob> {
   const { tx } = change;
-  // The substitute's lock comes before the job's, so who that is has to be read first.
-  const holderId = (await readJob(tx, jobId)).acceptedBy?.id ?? null;
+  // The school's and the substitute's locks come before the job's, so it has to be read first.
+  const { school, acceptedBy } = await readJob(tx, jobId);
+  const holderId = acceptedBy?.id ?? null;
+  await holdSchool(tx, school.id);
   if (holderId) await lockEmployee(tx, holderId);
   const { job } = await lockPosting(tx, jobId);
 

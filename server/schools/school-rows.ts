@@ -19,7 +19,7 @@ export const schoolColumns = {
 export const dispatchSchoolColumns = { ...schoolColumns, retired: schools.retired };
 
 /**
- * For whatever adds jobs at a school: a move to another time zone waits, and then finds them.
+ * For whatever sets a job's times: a move to another time zone waits, and then finds that job.
  * Take it before any lock on a person or a job.
  */
 export async function holdSchool(tx: Transaction, schoolId: string): Promise<DispatchSchool> {
