@@ -1,6 +1,6 @@
 import { overlapRefusal } from '@earlybell/domain/accept';
 import type { Offer } from '@earlybell/domain/contract/shapes';
-import { formatCount, formatDate, formatMiles } from '@earlybell/domain/format';
+import { formatCount, formatDate, formatGrade, formatMiles } from '@earlybell/domain/format';
 import { minutesBetween } from '@earlybell/domain/instant';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
@@ -25,7 +25,7 @@ export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }): Rea
         <DateTile month={formatDate(date, 'month')} day={formatDate(date, 'day')} />
         <View className="shrink grow basis-[7rem]">
           <Text variant="strong">{school.name}</Text>
-          <Text variant="label">{`${subject} · ${grade}`}</Text>
+          <Text variant="label">{`${subject} · ${formatGrade(grade)}`}</Text>
           <Facts variant="caption" facts={[day, formatOfferTimes(offer)]} />
         </View>
         <View className="items-end gap-1">
