@@ -46,7 +46,7 @@ export const assignmentRoutes = {
   list: {
     method: 'GET',
     path: '/assignments',
-    access: 'substitute',
+    access: 'signedIn',
     query: assignmentsQuery,
     answer: pageOf(assignment),
   },
@@ -54,7 +54,7 @@ export const assignmentRoutes = {
   detail: {
     method: 'GET',
     path: '/assignments/:jobId',
-    access: 'substitute',
+    access: 'signedIn',
     params: byJobId,
     answer: assignment,
   },

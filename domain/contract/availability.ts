@@ -25,7 +25,7 @@ export const availabilityRoutes = {
   list: {
     method: 'GET',
     path: '/unavailable',
-    access: 'substitute',
+    access: 'signedIn',
     query: pageQuery
       .extend({ from: date.optional(), to: date.optional() })
       .refine(({ from, to }) => !from || !to || from <= to, {

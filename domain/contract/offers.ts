@@ -34,7 +34,7 @@ export const offerRoutes = {
   list: {
     method: 'GET',
     path: '/jobs',
-    access: 'substitute',
+    access: 'signedIn',
     /** `onUnavailableDates` lists instead the jobs that only the calendar hides. */
     query: pageQuery.extend({ onUnavailableDates: queryFlag.default(false) }),
     answer: pageOf(offer),
@@ -50,7 +50,7 @@ export const offerRoutes = {
   detail: {
     method: 'GET',
     path: '/jobs/:id',
-    access: 'substitute',
+    access: 'signedIn',
     params: byId,
     answer: offerDetail,
   },

@@ -30,17 +30,17 @@ export const forSignedIn: Examples = {
   'POST /geocode': () => ({ body: { address: 'Evanston, IL 60201' } }),
   'PUT /push-token': () => ({ body: { token: 'a-phone' } }),
   'DELETE /push-token': bare,
+  'GET /jobs': () => ({ query: { ...page, onUnavailableDates: false } }),
+  'GET /jobs/:id': ({ open }) => ({ params: { id: open.id } }),
+  'GET /unavailable': () => ({ query: { ...page, from: TODAY, to: FREE_DAY } }),
+  'GET /assignments': () => ({ query: { ...page, when: 'past' } }),
 };
 
 export const forSubstitutes: Examples = {
-  'GET /jobs': () => ({ query: { ...page, onUnavailableDates: false } }),
   'GET /jobs/missing': bare,
-  'GET /jobs/:id': ({ open }) => ({ params: { id: open.id } }),
-  'GET /unavailable': () => ({ query: { ...page, from: TODAY, to: FREE_DAY } }),
   'PUT /unavailable/:date': () => ({ params: { date: FREE_DAY } }),
   'DELETE /unavailable/:date': () => ({ params: { date: FREE_DAY } }),
   'PATCH /unavailable': () => ({ body: { dates: [FREE_DAY], unavailable: true } }),
-  'GET /assignments': () => ({ query: { ...page, when: 'past' } }),
   'GET /assignments/weeks': bare,
   'POST /assignments/dismiss-cancellations': ({ held }) => ({ body: { jobIds: [held.id] } }),
 };
@@ -49,8 +49,11 @@ export const forTheFirstToAsk: Examples = {
   'POST /jobs/:id/accept': ({ held }) => ({ params: { id: held.id } }),
 };
 
-export const forTheHolder: Examples = {
+export const readByTheHolder: Examples = {
   'GET /assignments/:jobId': ({ held }) => ({ params: { jobId: held.id } }),
+};
+
+export const forTheHolder: Examples = {
   'POST /punches': ({ held }) => ({
     body: { id: randomUUID(), jobId: held.id, type: 'in', at: chicagoTime('07:55'), ...HOME },
   }),

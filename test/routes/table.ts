@@ -2,7 +2,13 @@
 import { forDispatchers } from './dispatcher-examples';
 import type { Examples } from './example';
 import { forAnyone } from './open-examples';
-import { forSignedIn, forSubstitutes, forTheFirstToAsk, forTheHolder } from './substitute-examples';
+import {
+  forSignedIn,
+  forSubstitutes,
+  forTheFirstToAsk,
+  forTheHolder,
+  readByTheHolder,
+} from './substitute-examples';
 
 export const visitors = [
   'nobody',
@@ -25,6 +31,7 @@ export const table = [
   ...rows(forSignedIn, signedOut),
   ...rows(forSubstitutes, { ...signedOut, dispatcher: 403 }),
   ...rows(forTheFirstToAsk, { ...signedOut, dispatcher: 403, anotherSubstitute: 409 }),
+  ...rows(readByTheHolder, { ...signedOut, dispatcher: 404, anotherSubstitute: 404 }),
   ...rows(forTheHolder, { ...signedOut, dispatcher: 403, anotherSubstitute: 404 }),
   ...rows(forDispatchers, { ...signedOut, ana: 403, anotherSubstitute: 403 }),
 ];
