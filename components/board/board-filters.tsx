@@ -1,10 +1,10 @@
 import {
   attentionKinds,
-  boardStatuses,
   type Attention,
   type BoardQuery,
   type DaySummary,
 } from '@earlybell/domain/contract/board';
+import { jobStatuses } from '@earlybell/domain/contract/shapes';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
@@ -43,7 +43,7 @@ export function BoardFilters({
     ...attentionKinds
       .filter((kind) => kind === filter.attention || summary?.attention[kind].count)
       .map((attention) => ({ attention })),
-    ...boardStatuses.map((status) => ({ status })),
+    ...jobStatuses.map((status) => ({ status })),
   ];
   return (
     <View className="flex-row flex-wrap items-center gap-2.5">

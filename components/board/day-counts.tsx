@@ -1,4 +1,5 @@
-import { boardStatuses, type DaySummary } from '@earlybell/domain/contract/board';
+import type { DaySummary } from '@earlybell/domain/contract/board';
+import { jobStatuses } from '@earlybell/domain/contract/shapes';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HeroCard } from '@/components/ui/hero-card';
@@ -13,7 +14,7 @@ export function DayCounts({ summary }: { summary?: DaySummary }): ReactElement {
   const wide = useHasSidebar();
   const fillRate = summary?.fillRate ?? null;
   const percent = fillRate === null ? UNKNOWN : `${fillRate}%`;
-  const stats = boardStatuses.map((status): Stat => ({
+  const stats = jobStatuses.map((status): Stat => ({
     label: statusLooks[status].label,
     tone: status === 'cancelled' ? 'neutral' : statusLooks[status].tone,
     value: summary?.counts[status].toLocaleString('en-US') ?? UNKNOWN,

@@ -5,9 +5,6 @@ import { byId, date, id, pageQuery, searchQuery } from './fields';
 import type { Routes } from './route';
 import { dispatchJob, employee, job, jobActions, jobStatuses, pageOf, school } from './shapes';
 
-/** In the order that the board lists them. */
-export const boardStatuses = ['open', 'filled', 'completed', 'cancelled'] as const;
-
 export const attentionKinds = ['not_arrived', 'starting_soon'] as const;
 export type Attention = (typeof attentionKinds)[number];
 

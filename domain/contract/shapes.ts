@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 export const roles = ['substitute', 'dispatcher'] as const;
 export const rosterStatuses = ['active', 'inactive'] as const;
-export const jobStatuses = ['open', 'filled', 'cancelled', 'completed'] as const;
+/** In the order that the board lists them, which is how the database sorts them too. */
+export const jobStatuses = ['open', 'filled', 'completed', 'cancelled'] as const;
 export const jobActions = [
   'posted',
   'accepted',

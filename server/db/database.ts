@@ -51,6 +51,8 @@ export function openDatabase(url: string, logger: Logger): Database {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: ABANDONED_AFTER_MS,
     lock_timeout: LOCK_WAIT_MS,
+    // Compiling a query takes longer than any of ours takes to run.
+    options: '-c jit=off',
   });
   // Without a listener on the pool and on each client, a dropped connection ends the process.
   pool.on('error', () => undefined);

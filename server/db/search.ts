@@ -4,9 +4,11 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 export const folded = (text: SQL): SQL =>
   sql`lower(regexp_replace(normalize(${text}, NFD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g'))`;
 
+export const wordsOfSearch = (search = ''): string[] => search.split(/[\s,]+/).filter(Boolean);
+
 /** Every word of `search` is some part of a `searchText` column. An empty search is no condition. */
 export function matchesSearch(searchText: SQLWrapper, search?: string): SQL | undefined {
-  const words = search?.split(/[\s,]+/).filter(Boolean) ?? [];
+  const words = wordsOfSearch(search);
   if (words.length === 0) return undefined;
   const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
   const conditions = patterns.map((pattern) => sql`${searchText} like ${folded(sql`${pattern}`)}`);

@@ -1,12 +1,6 @@
-import {
-  boardStatuses,
-  type Attention,
-  type BoardJob,
-  type BoardQuery,
-  type JobRecord,
-} from '@earlybell/domain/contract/board';
+import type { Attention, BoardJob, BoardQuery, JobRecord } from '@earlybell/domain/contract/board';
 import * as fields from '@earlybell/domain/contract/fields';
-import type { Page } from '@earlybell/domain/contract/shapes';
+import { jobStatuses, type Page } from '@earlybell/domain/contract/shapes';
 import { addMinutes, type Instant } from '@earlybell/domain/instant';
 import { notFound } from '@earlybell/domain/refusal';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
@@ -15,9 +9,10 @@ import { peopleAlerted } from '../alerts/message-facts';
 import type { Context } from '../context';
 import { keyset } from '../db/keyset';
 import { employees, jobs, schools, timesheets } from '../db/schema';
-import { matchesSearch } from '../db/search';
+import { matchesSearch, wordsOfSearch } from '../db/search';
 import { freshCopyId, readHistory } from '../jobs/history';
 import { atItsSchool, dispatchJobColumns, nameColumns } from '../jobs/job-rows';
+import { narrowedBy } from '../jobs/job-search';
 
 const STARTING_SOON_MINUTES = 60;
 const ARRIVAL_GRACE_MINUTES = 10;
@@ -33,11 +28,7 @@ export const attentionAt = (now: Instant): SQL<Attention | null> => sql`case
 
 const boardOrder = keyset<BoardJob>([
   { by: jobs.date, of: (job) => job.date, schema: fields.date },
-  {
-    by: sql`array_position(${sql.param(boardStatuses)}::job_status[], ${jobs.status})`,
-    of: (job) => boardStatuses.indexOf(job.status) + 1,
-    schema: z.int32(),
-  },
+  { by: jobs.status, of: (job) => job.status, schema: z.enum(jobStatuses) },
   { by: jobs.startsAt, of: (job) => job.startsAt, schema: fields.instant },
   { by: jobs.id, of: (job) => job.id, schema: fields.id },
 ]);
@@ -65,7 +56,17 @@ export async function boardPage(
   return boardOrder.page(rows, limit);
 }
 
-export const listJobs = (
+/** Each word is in the school's name or the substitute's. The longest is likeliest to be rare. */
+async function foundBy({ db }: Context, search?: string): Promise<SQL | undefined> {
+  const [longest] = wordsOfSearch(search).sort((a, b) => b.length - a.length);
+  if (!longest) return undefined;
+  return and(
+    await narrowedBy(db, longest),
+    matchesSearch(sql`concat_ws(' ', ${schools.searchText}, ${employees.searchText})`, search),
+  );
+}
+
+export const listJobs = async (
   context: Context,
   { date, status, attention, search, ...page }: BoardQuery,
 ): Promise<Page<BoardJob>> =>
@@ -75,7 +76,7 @@ export const listJobs = (
       date ? eq(jobs.date, date) : undefined,
       status && eq(jobs.status, status),
       attention && eq(attentionAt(context.clock.now()), attention),
-      matchesSearch(sql`concat_ws(' ', ${schools.searchText}, ${employees.searchText})`, search),
+      await foundBy(context, search),
     ),
     page,
   );

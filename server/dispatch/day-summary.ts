@@ -1,14 +1,14 @@
 import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import type { Attention, DaySummary, SchoolDay } from '@earlybell/domain/contract/board';
-import { id, optionalShortText, type PageQuery } from '@earlybell/domain/contract/fields';
+import type { PageQuery } from '@earlybell/domain/contract/fields';
 import type { Page } from '@earlybell/domain/contract/shapes';
 import { cancellableStatuses } from '@earlybell/domain/posting-days';
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, exists, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { keyset } from '../db/keyset';
 import { jobs, schools, timesheets } from '../db/schema';
 import { matchesSearch } from '../db/search';
 import { atItsSchool } from '../jobs/job-rows';
+import { schoolsByName } from '../schools/list-schools';
 import { attentionAt, listJobs } from './board';
 
 const ATTENTION_SHOWN = 2;
@@ -48,30 +48,30 @@ export async function summariseDay(context: Context, date: CalendarDate): Promis
   };
 }
 
-const byName = keyset<SchoolDay>([
-  { by: schools.name, of: (school) => school.name, schema: optionalShortText },
-  { by: schools.id, of: (school) => school.id, schema: id },
-]);
-
 export async function listSchoolsWithJobs(
   { db }: Context,
   date: CalendarDate,
   { search, cursor, limit }: PageQuery & { search?: string },
 ): Promise<Page<SchoolDay>> {
+  const itsJobs = and(atItsSchool, eq(jobs.date, date), inArray(jobs.status, cancellableStatuses));
   const rows = await db
-    .select({ id: schools.id, name: schools.name, address: schools.address, jobCount: count() })
-    .from(jobs)
-    .innerJoin(schools, atItsSchool)
+    .select({
+      id: schools.id,
+      name: schools.name,
+      address: schools.address,
+      jobCount: db.$count(jobs, itsJobs),
+      sortName: schools.searchText,
+    })
+    .from(schools)
     .where(
       and(
-        eq(jobs.date, date),
-        inArray(jobs.status, cancellableStatuses),
+        exists(db.select({}).from(jobs).where(itsJobs)),
         matchesSearch(schools.searchText, search),
-        byName.after(cursor),
+        schoolsByName.after(cursor),
       ),
     )
-    .groupBy(schools.id)
-    .orderBy(...byName.orderBy)
+    .orderBy(...schoolsByName.orderBy)
     .limit(limit + 1);
-  return byName.page(rows, limit);
+  const { items, nextCursor } = schoolsByName.page(rows, limit);
+  return { items: items.map(({ sortName, ...school }) => school), nextCursor };
 }

@@ -35,6 +35,12 @@ export const inBoxAroundHome = (miles: SQLWrapper): SQL => {
     and ${degreesEastOrWest} * cos(radians(${preferences.homeLat})) <= ${degrees})`;
 };
 
+/** The same first cut from the school's side, which only latitude can make. */
+export const inBandAroundSchool = (miles: number): SQL => {
+  const degrees = sql`(${miles} / ${MILES_PER_DEGREE})`;
+  return sql`${preferences.homeLat} between ${schools.lat} - ${degrees} and ${schools.lat} + ${degrees}`;
+};
+
 /** Joins `employees` to `preferences`, keeping those who can be offered work. */
 export const activeSubstitute = sql`(${employees.id} = ${preferences.personId}
   and ${employees.role} = 'substitute' and ${employees.rosterStatus} = 'active')`;

@@ -8,7 +8,7 @@ import { schools } from '../db/schema';
 import { matchesSearch } from '../db/search';
 import { dispatchSchoolColumns } from './school-rows';
 
-const byName = keyset<{ sortName: string; id: string }>([
+export const schoolsByName = keyset<{ sortName: string; id: string }>([
   { by: schools.searchText, of: (row) => row.sortName, schema: optionalLongText },
   { by: schools.id, of: (row) => row.id, schema: id },
 ]);
@@ -24,11 +24,11 @@ export async function listSchools(
       and(
         eq(schools.retired, retired),
         matchesSearch(schools.searchText, search),
-        byName.after(cursor),
+        schoolsByName.after(cursor),
       ),
     )
-    .orderBy(...byName.orderBy)
+    .orderBy(...schoolsByName.orderBy)
     .limit(limit + 1);
-  const { items, nextCursor } = byName.page(rows, limit);
+  const { items, nextCursor } = schoolsByName.page(rows, limit);
   return { items: items.map(({ sortName, ...school }) => school), nextCursor };
 }

@@ -5,7 +5,7 @@ CREATE TYPE "public"."punch_source" AS ENUM('device', 'dispatcher_edit');--> sta
 CREATE TYPE "public"."punch_type" AS ENUM('in', 'out');--> statement-breakpoint
 CREATE TYPE "public"."timesheet_status" AS ENUM('pending', 'approved');--> statement-breakpoint
 CREATE TYPE "public"."job_action" AS ENUM('posted', 'accepted', 'assigned', 'changed', 'released', 'reopened', 'cancelled');--> statement-breakpoint
-CREATE TYPE "public"."job_status" AS ENUM('open', 'filled', 'cancelled', 'completed');--> statement-breakpoint
+CREATE TYPE "public"."job_status" AS ENUM('open', 'filled', 'completed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."channel" AS ENUM('push', 'sms', 'email');--> statement-breakpoint
 CREATE TYPE "public"."message_kind" AS ENUM('job_alert', 'cancelled', 'released', 'assigned', 'retimed');--> statement-breakpoint
 CREATE TYPE "public"."message_status" AS ENUM('pending', 'claimed', 'sent', 'failed');--> statement-breakpoint
@@ -286,9 +286,10 @@ CREATE INDEX "timesheets_unpaid" ON "timesheets" USING btree ("date") WHERE "tim
 CREATE INDEX "job_history_by_job" ON "job_history" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "jobs_open_by_school" ON "jobs" USING btree ("school_id","ends_at") WHERE "jobs"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "jobs_by_posting" ON "jobs" USING btree ("posting_id","date");--> statement-breakpoint
-CREATE INDEX "jobs_by_date" ON "jobs" USING btree ("date","starts_at","id");--> statement-breakpoint
-CREATE INDEX "jobs_by_school" ON "jobs" USING btree ("school_id","opened_at");--> statement-breakpoint
-CREATE INDEX "jobs_by_substitute" ON "jobs" USING btree ("accepted_by","starts_at","id") WHERE "jobs"."accepted_by" is not null;--> statement-breakpoint
+CREATE INDEX "jobs_by_date" ON "jobs" USING btree ("date","status","starts_at","id");--> statement-breakpoint
+CREATE INDEX "jobs_unfinished" ON "jobs" USING btree ("status","date","starts_at","id") WHERE "jobs"."status" in ('open', 'filled');--> statement-breakpoint
+CREATE INDEX "jobs_by_school" ON "jobs" USING btree ("school_id","date");--> statement-breakpoint
+CREATE INDEX "jobs_by_substitute" ON "jobs" USING btree ("accepted_by","starts_at","id","date") WHERE "jobs"."accepted_by" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_one_copy_per_release" ON "jobs" USING btree ("replaces_job_id") WHERE "jobs"."replaces_job_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_one_alert" ON "messages" USING btree ("job_id","person_id","channel") WHERE "messages"."kind" = 'job_alert';--> statement-breakpoint
 CREATE INDEX "messages_by_person" ON "messages" USING btree ("person_id");--> statement-breakpoint
@@ -296,7 +297,9 @@ CREATE INDEX "messages_notices" ON "messages" USING btree ("job_id") WHERE "mess
 CREATE INDEX "messages_sending_order" ON "messages" USING btree ("channel","priority","job_starts_at","distance_miles") WHERE "messages"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "messages_claimed" ON "messages" USING btree ("at") WHERE "messages"."status" = 'claimed';--> statement-breakpoint
 CREATE UNIQUE INDEX "preferences_unsubscribe_token" ON "preferences" USING btree ("unsubscribe_token");--> statement-breakpoint
+CREATE INDEX "preferences_by_latitude" ON "preferences" USING btree ("home_lat");--> statement-breakpoint
 CREATE UNIQUE INDEX "unavailable_dates_person_date" ON "unavailable_dates" USING btree ("person_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "schools_name_address" ON "schools" USING btree (lower("name"),lower("address"));--> statement-breakpoint
-CREATE INDEX "schools_by_position" ON "schools" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "schools_by_name" ON "schools" USING btree ("search_text","id");--> statement-breakpoint
+CREATE INDEX "schools_by_position" ON "schools" USING btree ("lat","lng","id");--> statement-breakpoint
 CREATE INDEX "schools_search" ON "schools" USING gin ("search_text" gin_trgm_ops);

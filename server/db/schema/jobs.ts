@@ -59,10 +59,13 @@ export const jobs = pgTable(
       .on(table.schoolId, table.endsAt)
       .where(sql`${table.status} = 'open'`),
     index('jobs_by_posting').on(table.postingId, table.date),
-    index('jobs_by_date').on(table.date, table.startsAt, table.id),
-    index('jobs_by_school').on(table.schoolId, table.openedAt),
+    index('jobs_by_date').on(table.date, table.status, table.startsAt, table.id),
+    index('jobs_unfinished')
+      .on(table.status, table.date, table.startsAt, table.id)
+      .where(sql`${table.status} in ('open', 'filled')`),
+    index('jobs_by_school').on(table.schoolId, table.date),
     index('jobs_by_substitute')
-      .on(table.acceptedBy, table.startsAt, table.id)
+      .on(table.acceptedBy, table.startsAt, table.id, table.date)
       .where(sql`${table.acceptedBy} is not null`),
     uniqueIndex('jobs_one_copy_per_release')
       .on(table.replacesJobId)

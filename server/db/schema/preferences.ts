@@ -4,6 +4,7 @@ import {
   check,
   date,
   doublePrecision,
+  index,
   integer,
   pgTable,
   primaryKey,
@@ -45,6 +46,7 @@ export const preferences = pgTable(
   (table) => [
     primaryKey({ columns: [table.personId] }),
     uniqueIndex('preferences_unsubscribe_token').on(table.unsubscribeToken),
+    index('preferences_by_latitude').on(table.homeLat),
     check('preferences_distance', sql`${table.maxDistanceMiles} between 1 and 100`),
     check('preferences_home_position', isPosition(table.homeLat, table.homeLng)),
     check('preferences_home_has_zone', bothOrNeither(table.homeLat, table.homeTimeZone)),

@@ -29,7 +29,8 @@ export const schools = pgTable(
   },
   (table) => [
     uniqueIndex('schools_name_address').on(sql`lower(${table.name})`, sql`lower(${table.address})`),
-    index('schools_by_position').on(table.lat, table.lng),
+    index('schools_by_name').on(table.searchText, table.id),
+    index('schools_by_position').on(table.lat, table.lng, table.id),
     index('schools_search').using('gin', table.searchText.op('gin_trgm_ops')),
     check('schools_position', isPosition(table.lat, table.lng)),
   ],
