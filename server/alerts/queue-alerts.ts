@@ -2,7 +2,7 @@ import { channels, type Job, type NoticeKind } from '@earlybell/domain/contract/
 import type { Instant } from '@earlybell/domain/instant';
 import { and, sql, type SQL } from 'drizzle-orm';
 import { channelsSetUp, type Context } from '../context';
-import { argument } from '../db/argument';
+import { argument, isAnyIdIn } from '../db/argument';
 import { isAmong, isAnyOf } from '../db/conditions';
 import { prepared, type Queryable, type Transaction } from '../db/database';
 import { employees, jobs, messages, preferences, schools } from '../db/schema';
@@ -85,7 +85,7 @@ const deleteStaleAlerts = prepared((db) => {
   const gone = db
     .select({ id: jobs.postingId })
     .from(jobs)
-    .where(sql`${jobs.postingId} = any(${argument('postingIds', 'uuid[]')})`)
+    .where(isAnyIdIn(jobs.postingId, 'postingIds'))
     .groupBy(jobs.postingId)
     .having(sql`not bool_or(${isOpen(jobs, argument('now', 'timestamptz'))})`);
   // Accept never waits for a sender, which checks the job again for the rows that it holds.

@@ -58,12 +58,12 @@ export async function boardPage(
 
 /** Each word is in the school's name or the substitute's. The longest is likeliest to be rare. */
 async function foundBy({ db }: Context, search?: string): Promise<SQL | undefined> {
-  const [longest] = wordsOfSearch(search).sort((a, b) => b.length - a.length);
-  if (!longest) return undefined;
-  return and(
-    await narrowedBy(db, longest),
-    matchesSearch(sql`concat_ws(' ', ${schools.searchText}, ${employees.searchText})`, search),
-  );
+  const names = sql`concat_ws(' ', ${schools.searchText}, ${employees.searchText})`;
+  const [longest, ...others] = wordsOfSearch(search).sort((a, b) => b.length - a.length);
+  const narrowed = longest && (await narrowedBy(db, longest));
+  return narrowed
+    ? and(narrowed, matchesSearch(names, others.join(' ')))
+    : matchesSearch(names, search);
 }
 
 export const listJobs = async (

@@ -3,7 +3,7 @@ import type { Attention, DaySummary, SchoolDay } from '@earlybell/domain/contrac
 import type { PageQuery } from '@earlybell/domain/contract/fields';
 import type { Page } from '@earlybell/domain/contract/shapes';
 import { cancellableStatuses } from '@earlybell/domain/posting-days';
-import { and, count, eq, exists, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { jobs, schools, timesheets } from '../db/schema';
 import { matchesSearch } from '../db/search';
@@ -54,21 +54,18 @@ export async function listSchoolsWithJobs(
   { search, cursor, limit }: PageQuery & { search?: string },
 ): Promise<Page<SchoolDay>> {
   const itsJobs = and(atItsSchool, eq(jobs.date, date), inArray(jobs.status, cancellableStatuses));
+  const jobCount = db.$count(jobs, itsJobs);
   const rows = await db
     .select({
       id: schools.id,
       name: schools.name,
       address: schools.address,
-      jobCount: db.$count(jobs, itsJobs),
+      jobCount,
       sortName: schools.searchText,
     })
     .from(schools)
     .where(
-      and(
-        exists(db.select({}).from(jobs).where(itsJobs)),
-        matchesSearch(schools.searchText, search),
-        schoolsByName.after(cursor),
-      ),
+      and(gt(jobCount, 0), matchesSearch(schools.searchText, search), schoolsByName.after(cursor)),
     )
     .orderBy(...schoolsByName.orderBy)
     .limit(limit + 1);

@@ -2,9 +2,9 @@ import { firstOverlap, overlapRefusal } from '@earlybell/domain/accept';
 import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import type { Job } from '@earlybell/domain/contract/shapes';
 import { addMinutes, type Instant } from '@earlybell/domain/instant';
-import { and, gte, not, sql } from 'drizzle-orm';
+import { and, gte, not } from 'drizzle-orm';
 import { dropStaleAlerts } from '../alerts/queue-alerts';
-import { argument } from '../db/argument';
+import { argument, isAnyIdIn } from '../db/argument';
 import { prepared, type Transaction } from '../db/database';
 import { jobs } from '../db/schema';
 import { announce } from '../live/announce';
@@ -15,7 +15,7 @@ import { heldBy } from './job-rows';
 // A job ends on the day it starts, and the longest day has 25 hours.
 const LONGEST_JOB_MINUTES = 25 * 60;
 
-const isGiven = sql`${jobs.id} = any(${argument('jobIds', 'uuid[]')})`;
+const isGiven = isAnyIdIn(jobs.id, 'jobIds');
 
 const otherAssignments = prepared((db) =>
   db

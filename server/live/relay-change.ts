@@ -2,7 +2,8 @@ import type { Withdrawal } from '@earlybell/domain/contract/live';
 import type { Offer } from '@earlybell/domain/contract/shapes';
 import { and, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { isAnyOf } from '../db/conditions';
+import { argument, isAnyIdIn } from '../db/argument';
+import { prepared } from '../db/database';
 import { employees, jobs, preferences, schools } from '../db/schema';
 import { atItsSchool } from '../jobs/job-rows';
 import { activeSubstitute, leadsItsPosting, matches } from '../jobs/matching';
@@ -10,17 +11,9 @@ import { personalColumns, postingColumns } from '../offers/offer-rows';
 import type { Change, JobsChange } from './announce';
 import { closeEnded, connectionsOf, type Audience } from './audience';
 
-type PersonalPart = Pick<Offer, 'distanceMiles' | 'overlapDate'>;
+type Match = Pick<Offer, 'distanceMiles' | 'overlapDate'> & { personId: string };
 
-interface OpenPosting extends Omit<Offer, keyof PersonalPart> {
-  matched: (PersonalPart & { personId: string })[];
-}
-
-interface ChangedPosting extends Withdrawal {
-  holderIds: string[];
-}
-
-const findChanged = ({ db }: Context, jobIds: string[]): Promise<ChangedPosting[]> =>
+const changedPostings = prepared((db) =>
   db
     .select({
       postingId: jobs.postingId,
@@ -29,42 +22,41 @@ const findChanged = ({ db }: Context, jobIds: string[]): Promise<ChangedPosting[
       holderIds: sql<string[]>`array_remove(array_agg(distinct ${jobs.acceptedBy}), null)`,
     })
     .from(jobs)
-    .where(isAnyOf(jobs.id, jobIds))
-    .groupBy(jobs.postingId);
+    .where(isAnyIdIn(jobs.id, 'jobIds'))
+    .groupBy(jobs.postingId)
+    .prepare('changed_postings'),
+);
 
 /** Those of the postings that are open, each with those of the people whom it matches. */
-function findOpen(
-  { db, clock }: Context,
-  postingIds: string[],
-  personIds: string[],
-): Promise<OpenPosting[]> {
-  const now = clock.now();
+const openPostings = prepared((db) => {
+  const now = argument('now', 'timestamptz');
   const { distanceMiles, overlapDate } = personalColumns(now);
   return db
     .select({
       ...postingColumns(now),
-      matched: sql<OpenPosting['matched']>`(
+      matched: sql<Match[]>`(
         select coalesce(json_agg(json_build_object('personId', ${employees.id},
           'distanceMiles', ${distanceMiles}, 'overlapDate', ${overlapDate})), '[]')
         from ${preferences} join ${employees} on ${activeSubstitute}
-        where ${isAnyOf(preferences.personId, personIds)} and ${matches(now)})`,
+        where ${isAnyIdIn(preferences.personId, 'personIds')} and ${matches(now)})`,
     })
     .from(jobs)
     .innerJoin(schools, atItsSchool)
-    .where(and(isAnyOf(jobs.postingId, postingIds), leadsItsPosting(now)));
-}
+    .where(and(isAnyIdIn(jobs.postingId, 'postingIds'), leadsItsPosting(now)))
+    .prepare('open_postings');
+});
 
 async function relayOffers(
-  context: Context,
+  { db, clock }: Context,
   audience: Audience,
-  changed: ChangedPosting[],
+  changed: Withdrawal[],
   holderIds: string[],
 ): Promise<void> {
-  const open = await findOpen(
-    context,
-    changed.map(({ postingId }) => postingId),
-    connectionsOf(audience).map(({ data }) => data.id),
-  );
+  const open = await openPostings(db).execute({
+    now: clock.now(),
+    postingIds: changed.map(({ postingId }) => postingId),
+    personIds: connectionsOf(audience).map(({ data }) => data.id),
+  });
   for (const { matched, ...posting } of open) {
     for (const { personId, ...personal } of matched) {
       audience.to(personId).emit('offer', { ...posting, ...personal });
@@ -82,7 +74,7 @@ async function relayJobs(context: Context, audience: Audience, change: JobsChang
   audience.to('dispatcher').emit('board');
   if (!audience.sockets.adapter.rooms.has('substitute')) return;
 
-  const changed = await findChanged(context, change.jobIds);
+  const changed = await changedPostings(context.db).execute({ jobIds: change.jobIds });
   const holders = new Set(changed.flatMap(({ holderIds }) => holderIds));
   if (change.formerHolderId) holders.add(change.formerHolderId);
   if (change.kind === 'jobs') await relayOffers(context, audience, changed, [...holders]);

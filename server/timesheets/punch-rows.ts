@@ -1,6 +1,5 @@
 import type { Punch } from '@earlybell/domain/contract/shapes';
-import { sql } from 'drizzle-orm';
-import { argument } from '../db/argument';
+import { isAnyIdIn } from '../db/argument';
 import { prepared, type Queryable } from '../db/database';
 import { punches } from '../db/schema';
 
@@ -21,7 +20,7 @@ const punchesOfJobs = prepared((db) =>
   db
     .select({ jobId: punches.jobId, punch: punchColumns })
     .from(punches)
-    .where(sql`${punches.jobId} = any(${argument('jobIds', 'uuid[]')})`)
+    .where(isAnyIdIn(punches.jobId, 'jobIds'))
     .orderBy(punches.at, punches.sequence)
     .prepare('punches_of_jobs'),
 );

@@ -274,6 +274,7 @@ CREATE INDEX "password_resets_by_person" ON "password_resets" USING btree ("pers
 CREATE INDEX "push_tokens_by_session" ON "push_tokens" USING btree ("session_hash");--> statement-breakpoint
 CREATE INDEX "registrations_by_person" ON "registrations" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_person" ON "sessions" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_by_time" ON "deletion_requests" USING btree ("requested_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deletion_requests_one_open" ON "deletion_requests" USING btree ("person_id") WHERE "deletion_requests"."status" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_employee_id" ON "employees" USING btree (lower("employee_id"));--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_account_email" ON "employees" USING btree ("account_email");--> statement-breakpoint

@@ -69,6 +69,7 @@ export const deletionRequests = pgTable(
     status: deletionStatus().notNull().default('open'),
   },
   (table) => [
+    index('deletion_requests_by_time').on(table.requestedAt, table.id),
     uniqueIndex('deletion_requests_one_open')
       .on(table.personId)
       .where(sql`${table.status} = 'open'`),
