@@ -84,7 +84,6 @@ test('a missing punch-out is flagged, edited and paid, and the phone’s own doe
   await expect(text(page, 'No punch-out')).toBeHidden();
 
   await setTime(chicagoTime('19:00'));
-  await tap(page, 'Refresh');
   await expect(text(page, 'No punch-out')).toBeVisible();
   await editHours(page, 'Ana Muñoz, Mar 8', { Out: '8p', Reason: 'Confirmed with the school' });
   await expect(text(page, 'That time has not come yet.')).toBeVisible();
@@ -125,7 +124,7 @@ test('a correction to a closed period is paid as an adjustment in the next', asy
   const first = await download(page, 'Download period 1 by assignment');
   expect(csvRows(first)).toMatchObject(Array(2).fill({ Minutes: '420', Type: 'Regular' }));
 
-  await tap(page, 'Back');
+  await page.getByRole('link', { name: 'Timesheets' }).click();
   await openTab(page, 'Approved');
   await text(page, 'Ana Muñoz').click();
   await expect(text(page, '7 h 00 min already paid.')).toBeVisible();
