@@ -81,7 +81,7 @@ export function NeedsAttention({
                       ? `${formatName(job.acceptedBy)} has not punched in`
                       : `${job.subject} still has no substitute`
                   }
-                  subtitle={`${job.school.name} · ${formatStart(job, now)}`}
+                  subtitle={[job.school.name, formatStart(job, now)]}
                   person={job.acceptedBy}
                   onPress={() => onOpenJob(job.id)}
                 />

@@ -22,7 +22,7 @@ function Reopening({ jobs }: { jobs: Job[] }): ReactElement {
           <ListRow
             key={job.id}
             title={job.school.name}
-            subtitle={`${formatDate(job.date)} · ${formatJobTimes(job)}`}
+            subtitle={[formatDate(job.date), formatJobTimes(job)]}
           />
         ))}
       </RowGroup>

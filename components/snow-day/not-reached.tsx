@@ -19,7 +19,7 @@ function PersonToTell({ job }: { job: BoardJob }): ReactElement | null {
       <RowGroup>
         <ListRow
           title={formatName(person)}
-          subtitle={`${job.school.name} · ${formatJobTimes(job)}`}
+          subtitle={[job.school.name, formatJobTimes(job)]}
           trailing={
             person.phoneE164 ? (
               <CallButton person={person} look="icon" />

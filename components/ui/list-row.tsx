@@ -4,13 +4,19 @@ import { View } from 'react-native';
 import { classNames } from '@/utils/class-names';
 import { hapticTick } from '@/utils/haptics';
 
+import { Facts } from './facts';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 const row = 'flex-row items-center gap-3 py-3';
 
-type RowLabelProps = { title: string; subtitle?: string; icon?: IconName; danger?: boolean };
+type RowLabelProps = {
+  title: string;
+  subtitle?: string | string[];
+  icon?: IconName;
+  danger?: boolean;
+};
 
 function RowLabel({ title, subtitle, icon, danger }: RowLabelProps): ReactElement {
   return (
@@ -20,7 +26,7 @@ function RowLabel({ title, subtitle, icon, danger }: RowLabelProps): ReactElemen
         <Text variant="strong" tone={danger ? 'danger' : 'default'}>
           {title}
         </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? <Facts variant="caption" facts={[subtitle].flat()} /> : null}
       </View>
     </>
   );
@@ -61,7 +67,8 @@ export function ListRow({
   );
 }
 
-type SwitchRowProps = Omit<RowLabelProps, 'danger'> & {
+type SwitchRowProps = Pick<RowLabelProps, 'title' | 'icon'> & {
+  subtitle?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;

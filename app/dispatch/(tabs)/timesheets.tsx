@@ -11,6 +11,7 @@ import { TimesheetCard } from '@/components/timesheets/timesheet-card';
 import { tabViews, TimesheetTabs, type TimesheetTab } from '@/components/timesheets/timesheet-tabs';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
+import { RefreshButton } from '@/components/ui/refresh-button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { refreshTimesheetQueries, useTimesheetCounts, useTimesheets } from '@/hooks/api/timesheets';
@@ -55,6 +56,7 @@ export default function TimesheetsScreen(): ReactElement {
                   className="flex-1"
                 />
                 <ChooseDatesButton period={period} onChange={setPeriod} />
+                <RefreshButton refresh={refreshTimesheetQueries} />
               </View>
               <ApproveReadyButton scope={scope} count={tab === 'pending' ? counts?.ready : 0} />
             </View>
