@@ -133,7 +133,10 @@ test('live changes move no row while the list is scrolled or touched', async ({ 
 
   const finger = [{ identifier: 0 }];
   await arrived.dispatchEvent('touchstart', { touches: finger, changedTouches: finger });
-  await dispatcher.post(`/dispatch/jobs/${job.id}/assign`, { employeeId: ana.employeeId });
+  await (await server.addSubstitute()).post(`/jobs/${job.id}/accept`);
+  // Once this later change shows, the app has also heard that the job is gone.
+  const later = await server.addJob({ school: await server.addSchool({ milesAway: 20 }) });
+  await dispatcher.post(`/dispatch/jobs/${later.id}/assign`, { employeeId: ana.employeeId });
   await expect(text(page, 'Next assignment')).toBeVisible();
   await expect(arrived).toBeVisible();
   await arrived.dispatchEvent('touchcancel', { changedTouches: finger });
