@@ -89,6 +89,24 @@ describe('a job alert', () => {
     });
   });
 
+  test.each(['cancel', 'assign'])(
+    'reaches those who are free for the other days after one day’s %s',
+    async (action) => {
+      const dispatcher = await server.addDispatcher();
+      const [free, away] = [await server.addSubstitute(), await server.addSubstitute()];
+      await away.put(`/unavailable/${TOMORROW}`);
+      const job = await publish({ moreDates: ['2027-03-10'] });
+      const { employeeId } = await server.addRosterEntry();
+
+      await dispatcher.post(`/dispatch/jobs/${job.id}/${action}`, { employeeId });
+      await server.outboxSettled();
+      expect(server.mails).toMatchObject([
+        { to: free.email, subject: expect.stringContaining('2 days') },
+        { to: away.email, subject: expect.stringContaining('Wed, Mar 10') },
+      ]);
+    },
+  );
+
   test('for a job reopened by a deactivation goes only where it has not gone', async () => {
     const dispatcher = await server.addDispatcher();
     const [taker, other] = [await server.addSubstitute(), await server.addSubstitute()];

@@ -1,6 +1,7 @@
 import { channels, type Job, type NoticeKind } from '@earlybell/domain/contract/shapes';
 import type { Instant } from '@earlybell/domain/instant';
 import { and, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { channelsSetUp, type Context } from '../context';
 import { argument, isAnyIdIn } from '../db/argument';
 import { isAmong, isAnyOf } from '../db/conditions';
@@ -20,6 +21,7 @@ type PostingDay = Pick<Job, 'id' | 'postingId'>;
 const postingIdsOf = (days: Pick<Job, 'postingId'>[]): string[] => days.map((day) => day.postingId);
 
 const via = sql`via`;
+const released = alias(jobs, 'released');
 
 /** A row, `via`, for each channel that the server has. */
 function eachChannel(context: Context): SQL {
@@ -32,12 +34,14 @@ async function wakeOutbox(tx: Transaction): Promise<void> {
   await tx.execute(sql`select from graphile_worker.add_job(${SEND_TASK}, run_at => 'epoch')`);
 }
 
-/** Queues one alert per posting, person and channel, for all who match and have not had it. */
+/**
+ * Queues one alert per posting, person and channel, for all who match, have not had it and were not
+ * released from it. Call it also when a posting loses an open day, since the rest may suit more people.
+ */
 export async function queueJobAlerts(
   context: Context,
   tx: Transaction,
   days: PostingDay[],
-  exceptPersonId: string | null = null,
 ): Promise<void> {
   const now = context.clock.now();
   await tx.execute(sql`
@@ -46,11 +50,12 @@ export async function queueJobAlerts(
     select 'job_alert', ${jobs.postingId}, ${employees.id}, via, ${now},
       ${afterQuietHours(via, now)}, ${priorities.alert}, ${jobs.startsAt}, ${milesFromHome}
     from ${jobs} join ${schools} on ${atItsSchool}
+      left join ${jobs} ${released} on ${released.id} = ${jobs.replacesJobId}
       join ${preferences} on ${matches(now)}
       join ${employees} on ${activeSubstitute}
       join ${eachChannel(context)} on ${takesAlertsBy(via)}
     where ${isAnyOf(jobs.postingId, postingIdsOf(days))}
-      and ${employees.id} is distinct from ${exceptPersonId}
+      and ${employees.id} is distinct from ${released.acceptedBy}
     on conflict do nothing`);
   await wakeOutbox(tx);
 }

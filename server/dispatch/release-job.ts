@@ -33,7 +33,7 @@ export async function releaseJob(
     released.map((day) => ({ ...day, ...checkedSpan(day, timeZone), replacesJobId: day.id })),
     { postingId, actorId, now },
   );
-  await queueJobAlerts(context, tx, copies, job.holderId);
+  await queueJobAlerts(context, tx, copies);
   await announce(tx, { kind: 'jobs', jobIds: idsOf(copies) });
   return readJob(tx, postingId);
 }

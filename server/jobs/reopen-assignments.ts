@@ -43,7 +43,7 @@ export async function reopenAssignments(
     .set({ status: 'open', acceptedBy: null, acceptedAt: null, openedAt: now })
     .where(isAnyOf(jobs.id, jobIds));
   await recordHistory(tx, jobIds, { action: 'reopened', actorId, personId, at: now });
-  await queueJobAlerts(context, tx, days, personId);
+  await queueJobAlerts(context, tx, days);
   await announce(tx, { kind: 'jobs', jobIds, formerHolderId: personId });
   return days;
 }
