@@ -28,7 +28,7 @@ const looks = {
 type AttentionCardProps = {
   kind: Attention;
   title: string;
-  subtitle: string;
+  subtitle: string | string[];
   person?: BoardJob['acceptedBy'];
   onPress: () => void;
 };

@@ -8,7 +8,7 @@ import { Text } from './text';
 
 export type Detail = { label: string; value: string; tone?: Tone };
 
-export function DetailRow({ label, value, tone }: Detail): ReactElement {
+function DetailRow({ label, value, tone }: Detail): ReactElement {
   return (
     <View accessible className="flex-row flex-wrap items-center justify-between gap-x-4 py-3">
       <Text variant="label">{label}</Text>
