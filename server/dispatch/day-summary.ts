@@ -21,7 +21,8 @@ export async function summariseDay(context: Context, date: CalendarDate): Promis
       size: count(),
     })
     .from(jobs)
-    .leftJoin(timesheets, eq(timesheets.jobId, jobs.id))
+    // With the date, the day's timesheets are read together and not one by one.
+    .leftJoin(timesheets, and(eq(timesheets.jobId, jobs.id), eq(timesheets.date, date)))
     .where(eq(jobs.date, date))
     .groupBy(jobs.status, sql`attention`);
 
