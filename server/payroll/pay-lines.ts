@@ -2,7 +2,7 @@
 import type { CalendarDate } from '@earlybell/domain/calendar-date';
 import type { PayPeriod } from '@earlybell/domain/contract/payroll';
 import type { Period } from '@earlybell/domain/period';
-import { and, eq, gt, lte, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SubqueryWithSelection } from 'drizzle-orm/pg-core';
 import { allOf } from '../db/conditions';
 import type { Queryable } from '../db/database';
@@ -58,11 +58,7 @@ export const approvedLines = (db: Queryable, period: Period): Lines =>
   );
 
 export const isUnpaid = (endDate: CalendarDate): SQL =>
-  allOf([
-    isApproved,
-    ne(timesheets.minutesWorked, timesheets.minutesPaid),
-    lte(timesheets.date, endDate),
-  ]);
+  allOf([timesheets.unpaid, lte(timesheets.date, endDate)]);
 
 /** What closing would pay. Hours of a date that was closed before are adjustments. */
 export const unpaidLines = (db: Queryable, endDate: CalendarDate, last?: PayPeriod): Lines =>

@@ -128,6 +128,7 @@ CREATE TABLE "timesheets" (
 	"edit_reason" text,
 	"dispute_note" text,
 	"minutes_paid" integer DEFAULT 0 NOT NULL,
+	"unpaid" boolean GENERATED ALWAYS AS (status = 'approved' and minutes_worked <> minutes_paid) STORED NOT NULL,
 	"minutes_worked" integer DEFAULT 0 NOT NULL,
 	"first_in_at" timestamp(3) with time zone,
 	"punched_in" boolean DEFAULT false NOT NULL,
@@ -283,7 +284,7 @@ CREATE INDEX "employees_search" ON "employees" USING gin ("search_text" gin_trgm
 CREATE INDEX "punches_by_job" ON "punches" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "timesheets_by_date" ON "timesheets" USING btree ("date","job_id");--> statement-breakpoint
 CREATE INDEX "timesheets_pending" ON "timesheets" USING btree ("date","job_id") WHERE "timesheets"."status" = 'pending' and "timesheets"."listed_from" is not null;--> statement-breakpoint
-CREATE INDEX "timesheets_unpaid" ON "timesheets" USING btree ("date") WHERE "timesheets"."status" = 'approved' and "timesheets"."minutes_worked" <> "timesheets"."minutes_paid";--> statement-breakpoint
+CREATE INDEX "timesheets_unpaid" ON "timesheets" USING btree ("date") WHERE "timesheets"."unpaid";--> statement-breakpoint
 CREATE INDEX "job_history_by_job" ON "job_history" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "jobs_open_by_school" ON "jobs" USING btree ("school_id","ends_at") WHERE "jobs"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "jobs_by_posting" ON "jobs" USING btree ("posting_id","date");--> statement-breakpoint

@@ -41,6 +41,10 @@ export const timesheets = pgTable(
     disputeNote: text(),
     /** The sum of this job's lines in closed pay periods. */
     minutesPaid: integer().notNull().default(0),
+    /** A column, because the planner would take the comparison to be true of nearly every row. */
+    unpaid: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`status = 'approved' and minutes_worked <> minutes_paid`),
 
     // `refreshTimesheets` derives the rest from the punches, for SQL to filter and sum by.
     minutesWorked: integer().notNull().default(0),
@@ -61,7 +65,7 @@ export const timesheets = pgTable(
       .where(sql`${table.status} = 'pending' and ${table.listedFrom} is not null`),
     index('timesheets_unpaid')
       .on(table.date)
-      .where(sql`${table.status} = 'approved' and ${table.minutesWorked} <> ${table.minutesPaid}`),
+      .where(sql`${table.unpaid}`),
     check('timesheets_minutes', sql`${table.minutesWorked} >= 0`),
     check(
       'timesheets_approval_has_approver',
