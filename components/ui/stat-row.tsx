@@ -11,9 +11,9 @@ export type Stat = { label: string; value: string | number; tone?: Tone };
 
 function StripStat({ label, value, tone }: Stat): ReactElement {
   return (
-    <View accessible className="min-w-[30%] grow items-center gap-0.5">
+    <View accessible className="grow basis-[5rem] items-center gap-0.5">
       <Text variant="overline">{label}</Text>
-      <Text variant="strong" tone={tone}>
+      <Text variant="strong" tone={tone} className="text-center">
         {value}
       </Text>
     </View>
