@@ -1,7 +1,7 @@
 // What `npm run build` and `npm run bundle-phones` leave in dist/, and how the web app is served.
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { INBOX_PATH } from '../../dev/inbox/page';
+import { createRequire } from 'node:module';
+import { join, resolve } from 'node:path';
 import { dispatcher, emailOf, PASSWORD, substitutes } from '../../dev/sample-data/people';
 import { sampleSchools } from '../../dev/sample-data/schools';
 import { chicagoTime } from '../support/chicago';
@@ -14,7 +14,7 @@ const signsOfDevCode = [
   emailOf(substitutes.ana),
   substitutes.hannah.lastName,
   ...Object.values(sampleSchools).map(({ name }) => name),
-  `"${INBOX_PATH}"`,
+  '"/inbox"',
   'smtp-server',
   'localGateway',
   'createInMemoryApi',
@@ -42,6 +42,14 @@ for (const [name, folder] of Object.entries(builds)) {
     expect(found).toEqual([signOfOurCode]);
   });
 }
+
+test('the built server loads the same packages as its source', () => {
+  const { dependencies } = JSON.parse(readFileSync('server/package.json', 'utf8'));
+  const packages = Object.keys(dependencies).filter((name) => !name.startsWith('@earlybell'));
+  const foundFrom = (file: string) =>
+    packages.map((name) => createRequire(resolve(file)).resolve(name));
+  expect(foundFrom('dist/server/main.mjs')).toEqual(foundFrom('server/main.ts'));
+});
 
 test('the page is checked at each visit, and its script is compressed and kept', async ({
   server,

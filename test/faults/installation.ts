@@ -11,7 +11,7 @@ import { createTestDatabase } from '../support/template-database';
 import { TEST_SETTINGS } from '../support/test-server';
 import { BuiltServer } from './built-server';
 
-const BUILD_FOLDER = '.cache/faults';
+const BUILD_FOLDER = 'dist/faults';
 
 /** Two servers, not yet started, that reach an empty database through a proxy. `db` goes direct. */
 export async function install() {
