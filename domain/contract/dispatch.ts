@@ -33,7 +33,7 @@ export const newJob = z.object({
 });
 export type NewJob = z.output<typeof newJob>;
 
-export const jobEdit = z
+const jobEdit = z
   .object({
     notes: optionalLongText.nullable().transform((notes) => notes ?? ''),
     startTime: wallTime,

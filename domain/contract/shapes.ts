@@ -104,8 +104,7 @@ export const job = z.object({
 });
 export type Job = z.output<typeof job>;
 
-export const substituteJob = job.extend({ distanceMiles: z.number().nullable() });
-export type SubstituteJob = z.output<typeof substituteJob>;
+const substituteJob = job.extend({ distanceMiles: z.number().nullable() });
 
 export const dispatchJob = job.extend({
   acceptedBy: employee.nullable(),
@@ -123,7 +122,7 @@ export const offer = substituteJob.extend({
 });
 export type Offer = z.output<typeof offer>;
 
-export const punch = z.object({
+const punch = z.object({
   id: z.string(),
   type: z.enum(punchTypes),
   at: z.string(),

@@ -16,7 +16,7 @@ const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 180_000;
 
 /** No answer came from Earlybell: no network, a timeout, or someone else's page, as on guest Wi-Fi. */
-export class Unreachable extends Error {
+class Unreachable extends Error {
   constructor(cause: unknown) {
     super('Could not reach Earlybell. Check your connection and try again.', { cause });
     this.name = 'Unreachable';

@@ -48,5 +48,3 @@ export function createInMemoryApi(now = () => toInstant(Date.now())) {
     anyone: apiClient('', undefined, send),
   };
 }
-
-export type InMemoryApi = ReturnType<typeof createInMemoryApi>;
