@@ -1,4 +1,5 @@
 // Each channel has one line for notices and one for job alerts, and no line waits for another.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { coalesce } from '@earlybell/domain/coalesce';
 import { channels } from '@earlybell/domain/contract/shapes';
 import type { Context } from '../context';
@@ -12,12 +13,18 @@ import { priorities } from './queue-alerts';
 const SENDERS_PER_LINE = 2;
 const REPORT_EVERY_MS = 1_000;
 const RESUME_AFTER_MS = 3_000;
+const TURNS_BETWEEN_SENDS = 8;
 
 export interface Outbox {
   /** Sends all that is due. Resolves when this process has nothing in flight, and never rejects. */
   send(): Promise<void>;
   /** Claims no more, and settles what is claimed. */
   stop(): Promise<void>;
+}
+
+/** An idle event loop turns in microseconds and a busy one slowly, so requests go first in a rush. */
+async function giveWay(turns: number): Promise<void> {
+  for (let turn = 0; turn < turns; turn++) await nextTurn();
 }
 
 async function sendClaimed(context: Context, courier: Courier, claims: Claim[]): Promise<void> {
@@ -28,9 +35,10 @@ async function sendClaimed(context: Context, courier: Courier, claims: Claim[]):
   const sent: number[] = [];
   const failed: number[] = [];
   await Promise.all(
-    outgoing.map(async (message) =>
-      ((await deliver(context, courier, message)) ? sent : failed).push(message.messageId),
-    ),
+    outgoing.map(async (message, place) => {
+      await giveWay(place * TURNS_BETWEEN_SENDS);
+      ((await deliver(context, courier, message)) ? sent : failed).push(message.messageId);
+    }),
   );
   await markSent(context, sent);
   await markFailed(context, failed);

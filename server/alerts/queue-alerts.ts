@@ -42,8 +42,10 @@ export async function queueJobAlerts(
   context: Context,
   tx: Transaction,
   days: PostingDay[],
+  { justPosted = false } = {},
 ): Promise<void> {
   const now = context.clock.now();
+  // Publish waits for this. Rows go in faster in their sending order, and with no look for repeats.
   await tx.execute(sql`
     insert into ${messages}
       (kind, job_id, person_id, channel, at, not_before, priority, job_starts_at, distance_miles)
@@ -56,7 +58,8 @@ export async function queueJobAlerts(
       join ${eachChannel(context)} on ${takesAlertsBy(via)}
     where ${isAnyOf(jobs.postingId, postingIdsOf(days))}
       and ${employees.id} is distinct from ${released.acceptedBy}
-    on conflict do nothing`);
+    order by ${milesFromHome}
+    ${sql`on conflict do nothing`.if(!justPosted)}`);
   await wakeOutbox(tx);
 }
 

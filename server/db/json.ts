@@ -15,13 +15,17 @@ interface Selection {
   [name: string]: SQLWrapper | Selection;
 }
 
-/** What `instant` and `wallTime` do to a value that is read, done in SQL. */
-function asInContract(field: SQLWrapper): SQLWrapper {
-  const type = is(field, Column) ? field.getSQLType() : '';
+const quoted = (text: SQLWrapper): SQL => sql`'"', ${text}, '"'`;
+
+/** Arguments for `concat`. Ids, dates and times need no escaping, and `to_json` is slow. */
+function written(field: SQLWrapper): SQL {
+  const type = is(field, Column) && field.notNull ? field.getSQLType() : '';
+  if (type === 'uuid' || type === 'date') return quoted(field);
+  if (type === 'time') return quoted(sql`left(${field}::text, 5)`);
   if (type.startsWith('timestamp')) {
-    return sql`to_char(${field} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+    return quoted(sql`to_char(${field} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
   }
-  return type === 'time' ? sql`left(${field}::text, 5)` : field;
+  return sql`coalesce(to_json(${field}), 'null')`;
 }
 
 /** The row that selecting these fields would give. `json_build_object` is much slower. */
@@ -30,9 +34,7 @@ export function asJson<Fields extends Selection>(
 ): SQL<JsonText<SelectResultFields<Fields>>> {
   const members = Object.entries(fields).map(([name, field], index) => {
     const opening = sql.raw(`'${index === 0 ? '{' : ','}"${name}":'`);
-    return isSQLWrapper(field)
-      ? sql`${opening}, coalesce(to_json(${asInContract(field)}), 'null')`
-      : sql`${opening}, ${asJson(field)}`;
+    return sql`${opening}, ${isSQLWrapper(field) ? written(field) : asJson(field)}`;
   });
   return sql`concat(${sql.join(members, sql`, `)}, '}')`.mapWith(
     (text) => new JsonText<SelectResultFields<Fields>>(text),

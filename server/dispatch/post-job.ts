@@ -43,7 +43,7 @@ export async function postJob(
   if (assignee) {
     await assignDays(change, days, assignee.id);
   } else {
-    await queueJobAlerts(context, tx, days);
+    await queueJobAlerts(context, tx, days, { justPosted: true });
     await announce(tx, { kind: 'jobs', jobIds: idsOf(days) });
   }
   return readJob(tx, id);
