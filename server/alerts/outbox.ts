@@ -23,8 +23,8 @@ export interface Outbox {
 }
 
 /** An idle event loop turns in microseconds and a busy one slowly, so requests go first in a rush. */
-async function giveWay(turns: number): Promise<void> {
-  for (let turn = 0; turn < turns; turn++) await nextTurn();
+async function giveWay(): Promise<void> {
+  for (let turn = 0; turn < TURNS_BETWEEN_SENDS; turn++) await nextTurn();
 }
 
 async function sendClaimed(context: Context, courier: Courier, claims: Claim[]): Promise<void> {
@@ -34,12 +34,16 @@ async function sendClaimed(context: Context, courier: Courier, claims: Claim[]):
   );
   const sent: number[] = [];
   const failed: number[] = [];
-  await Promise.all(
-    outgoing.map(async (message, place) => {
-      await giveWay(place * TURNS_BETWEEN_SENDS);
-      ((await deliver(context, courier, message)) ? sent : failed).push(message.messageId);
-    }),
-  );
+  const sending: Promise<unknown>[] = [];
+  for (const message of outgoing) {
+    sending.push(
+      deliver(context, courier, message).then((taken) =>
+        (taken ? sent : failed).push(message.messageId),
+      ),
+    );
+    await giveWay();
+  }
+  await Promise.all(sending);
   await markSent(context, sent);
   await markFailed(context, failed);
   await dropClaims(

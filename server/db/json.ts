@@ -6,9 +6,11 @@ import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types
 
 /** A `Value` that is already written as JSON. */
 export class JsonText<Value> {
-  declare private readonly value?: Value;
-
   constructor(readonly text: string) {}
+
+  parse(): Value {
+    return JSON.parse(this.text);
+  }
 }
 
 interface Selection {

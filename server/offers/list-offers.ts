@@ -20,17 +20,12 @@ import {
 } from '../jobs/matching';
 import { personalColumns, postingColumns } from './offer-rows';
 
-const place = {
-  miles: sql<number>`miles`,
-  // Only the last row's is parsed, for the cursor.
-  startsAt: sql<string>`${jobs.startsAt}`,
-  id: sql<string>`${jobs.id}`,
-};
+const distanceMiles = sql<number>`miles`;
 
-const nearestFirst = keyset<{ miles: number; startsAt: string; id: string }>([
-  { by: place.miles, of: (row) => row.miles, schema: z.number() },
-  { by: place.startsAt, of: (row) => toInstant(row.startsAt), schema: instant },
-  { by: place.id, of: (row) => row.id, schema: id },
+const nearestFirst = keyset<{ json: JsonText<Offer & { distanceMiles: number }> }>([
+  { by: distanceMiles, of: ({ json }) => json.parse().distanceMiles, schema: z.number() },
+  { by: jobs.startsAt, of: ({ json }) => json.parse().startsAt, schema: instant },
+  { by: jobs.id, of: ({ json }) => json.parse().id, schema: id },
 ]);
 
 const BEFORE_THE_FIRST = [-1, toInstant(0), null];
@@ -48,7 +43,7 @@ export const isListed = allOf([
 const offer = asJson({
   ...postingColumns(now),
   ...personalColumns(now),
-  distanceMiles: place.miles,
+  distanceMiles,
 });
 
 type ListOffers = (
@@ -68,7 +63,7 @@ export function offerLister(statementName: string, listed: SQL): ListOffers {
 
   const offersPage = prepared((db) =>
     db
-      .select({ ...place, json: offer })
+      .select({ json: offer })
       .from(preferences)
       .crossJoin(pageOfJobs)
       .innerJoin(schools, atItsSchool)
