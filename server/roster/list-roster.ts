@@ -10,6 +10,8 @@ import { matchesSearch } from '../db/search';
 import { employeeColumns } from './employee-rows';
 
 const sortName = sql<string>`lower(${employees.lastName})`;
+// The same order. For a search, the planner would sometimes walk the whole index of names.
+const unindexedName = sql`${sortName} || ''`;
 const fullName = sql<string>`trim(${employees.searchText})`;
 
 const byLastName = keyset<{ sortName: string; fullName: string; id: string }>([
@@ -34,7 +36,7 @@ export async function listRoster(
         byLastName.after(cursor),
       ),
     )
-    .orderBy(...byLastName.orderBy)
+    .orderBy(...(search ? [unindexedName] : []), ...byLastName.orderBy)
     .limit(limit + 1);
   const { items, nextCursor } = byLastName.page(rows, limit);
   return { items: items.map(({ sortName, fullName, ...employee }) => employee), nextCursor };
