@@ -8,7 +8,15 @@ import { isAmong, isAnyOf } from '../db/conditions';
 import { prepared, type Queryable, type Transaction } from '../db/database';
 import { employees, jobs, messages, preferences, schools } from '../db/schema';
 import { atItsSchool } from '../jobs/job-rows';
-import { activeSubstitute, isOpen, matches, milesFromHome } from '../jobs/matching';
+import {
+  activeSubstitute,
+  inBoxAroundHome,
+  isOpen,
+  matches,
+  milesFromHome,
+  onSomeOf,
+  unavailableOn,
+} from '../jobs/matching';
 import { isJobAlert, isPending } from './message-facts';
 import { afterQuietHours, takesAlertsBy, takesNoticesBy } from './reachable';
 
@@ -34,15 +42,12 @@ async function wakeOutbox(tx: Transaction): Promise<void> {
   await tx.execute(sql`select from graphile_worker.add_job(${SEND_TASK}, run_at => 'epoch')`);
 }
 
-/**
- * Queues one alert per posting, person and channel, for all who match, have not had it and were not
- * released from it. Call it also when a posting loses an open day, since the rest may suit more people.
- */
+/** Alerts those who match, once per posting and channel, but not the person released from it. */
 export async function queueJobAlerts(
   context: Context,
   tx: Transaction,
   days: PostingDay[],
-  { justPosted = false } = {},
+  { justPosted = false, among = sql`true` } = {},
 ): Promise<void> {
   const now = context.clock.now();
   // Publish waits for this. Rows go in faster in their sending order, and with no look for repeats.
@@ -53,7 +58,7 @@ export async function queueJobAlerts(
       ${afterQuietHours(via, now)}, ${priorities.alert}, ${jobs.startsAt}, ${milesFromHome}
     from ${jobs} join ${schools} on ${atItsSchool}
       left join ${jobs} ${released} on ${released.id} = ${jobs.replacesJobId}
-      join ${preferences} on ${matches(now)}
+      join ${preferences} on ${among} and ${inBoxAroundHome()} and ${matches(now)}
       join ${employees} on ${activeSubstitute}
       join ${eachChannel(context)} on ${takesAlertsBy(via)}
     where ${isAnyOf(jobs.postingId, postingIdsOf(days))}
@@ -63,12 +68,27 @@ export async function queueJobAlerts(
   await wakeOutbox(tx);
 }
 
+/** When postings lose these open days, the rest may suit those who were away on them. */
+export async function queueAlertsForRest(
+  context: Context,
+  tx: Transaction,
+  lost: Job[],
+): Promise<void> {
+  const dates = [...new Set(lost.map((day) => day.date))];
+  const away = tx
+    .select({ id: preferences.personId })
+    .from(preferences)
+    .where(onSomeOf(dates, unavailableOn));
+  await queueJobAlerts(context, tx, lost, { among: isAmong(preferences.personId, away) });
+}
+
 /** Tells whoever is named on these days what dispatch did, in one notice per posting. */
 export async function queueNotices(
   context: Context,
   tx: Transaction,
   kind: NoticeKind,
   days: PostingDay[],
+  among: SQL = sql`true`,
 ): Promise<void> {
   const now = context.clock.now();
   await tx.execute(sql`

@@ -5,7 +5,7 @@ import { checkInReach } from '@earlybell/domain/posting';
 import { assignableWith } from '@earlybell/domain/posting-days';
 import { notFound, ruleRefusal } from '@earlybell/domain/refusal';
 import { dateAt } from '@earlybell/domain/school-time';
-import { queueJobAlerts, queueNotices } from '../alerts/queue-alerts';
+import { queueAlertsForRest, queueNotices } from '../alerts/queue-alerts';
 import { freeDates } from '../availability/free-dates';
 import type { Transaction } from '../db/database';
 import { employees } from '../db/schema';
@@ -55,6 +55,6 @@ export async function assignJob(
   checkInReach(job.date, dateAt(now, job.school.timeZone));
 
   await assignDays(change, allDays ? assignableWith(job, days, now) : [job], person.id);
-  await queueJobAlerts(change.context, tx, [job]);
+  await queueAlertsForRest(change.context, tx, [job]);
   return readJob(tx, jobId);
 }

@@ -2,7 +2,7 @@ import type { CallOff, SnowDay } from '@earlybell/domain/contract/dispatch';
 import type { DispatchJob } from '@earlybell/domain/contract/shapes';
 import { cancellableFrom, cancellableStatuses } from '@earlybell/domain/posting-days';
 import { eq, inArray } from 'drizzle-orm';
-import { dropStaleAlerts, queueJobAlerts, queueNotices } from '../alerts/queue-alerts';
+import { dropStaleAlerts, queueAlertsForRest, queueNotices } from '../alerts/queue-alerts';
 import { allOf, isAnyOf } from '../db/conditions';
 import { jobs } from '../db/schema';
 import { recordHistory } from '../jobs/history';
@@ -33,7 +33,7 @@ export async function cancelDays(
   await refreshTimesheets(tx, jobIds);
   await recordHistory(tx, jobIds, { action, actorId, personId, detail, at: now });
   await dropStaleAlerts(tx, days, now);
-  await queueJobAlerts(
+  await queueAlertsForRest(
     context,
     tx,
     days.filter((day) => day.status === 'open'),

@@ -13,6 +13,7 @@ import {
   activeSubstitute,
   draftPosting,
   inBandAroundSchool,
+  inBoxAroundHome,
   milesFromHome,
   passesFilters,
 } from '../jobs/matching';
@@ -28,7 +29,7 @@ export async function countReach(
   const [reach = { count: 0 }] = await db
     .select({ count: count() })
     .from(schools)
-    .innerJoin(preferences, passesFilters(draftPosting(subject, dates)))
+    .innerJoin(preferences, and(inBoxAroundHome(), passesFilters(draftPosting(subject, dates))))
     .innerJoin(employees, activeSubstitute)
     .where(eq(schools.id, schoolId));
   return reach;

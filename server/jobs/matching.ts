@@ -28,7 +28,7 @@ export const milesFromHome = sql<number>`(${sql.raw(String(2 * EARTH_RADIUS_MILE
 const MILES_PER_DEGREE = sql.raw('68::float8');
 
 /** A cheap first cut, true of every school within `miles` and of few others. */
-export const inBoxAroundHome = (miles: SQLWrapper): SQL => {
+export const inBoxAroundHome = (miles: SQLWrapper = preferences.maxDistanceMiles): SQL => {
   const degrees = sql`(${miles} / ${MILES_PER_DEGREE})`;
   const degreesEastOrWest = sql`(180 - abs(180 - abs(${schools.lng} - ${preferences.homeLng})))`;
   return sql`(${schools.lat} between ${preferences.homeLat} - ${degrees} and ${preferences.homeLat} + ${degrees}
@@ -83,10 +83,12 @@ export const savedPosting = (now: Now): PostingFacts => ({
     or (${jobs.multiDay} and exists (select ${fromOpenDays(now)} and ${holds(day.date)})))`,
 });
 
+export const onSomeOf = (dates: string[], holds: (date: SQLWrapper) => SQL): SQL =>
+  sql`exists (select from unnest(${sql.param(dates)}::date[]) given_date where ${holds(sql`given_date`)})`;
+
 export const draftPosting = (subject: string, dates: string[]): PostingFacts => ({
   subject: sql`${subject}`,
-  someDate: (holds) =>
-    sql`exists (select from unnest(${sql.param(dates)}::date[]) draft_date where ${holds(sql`draft_date`)})`,
+  someDate: (holds) => onSomeOf(dates, holds),
 });
 
 export const filters = (posting: PostingFacts): Record<Filter, SQL> => ({

@@ -90,7 +90,7 @@ export function offerLister(statementName: string, listed: SQL): ListOffers {
 // Each `offset 0` keeps the planner from merging that subquery into one big join.
 const schoolsOutwards = sql`
   select ${schools.id}, ${schools.lat}, ${schools.lng}, ${milesFromHome} miles
-  from ${schools} where ${inBoxAroundHome(preferences.maxDistanceMiles)}
+  from ${schools} where ${inBoxAroundHome()}
   order by miles offset 0`;
 
 const offersAtSchool = sql`
