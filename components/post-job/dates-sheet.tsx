@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { MonthCalendar } from '@/components/ui/month-calendar';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { toggled } from '@/utils/toggled';
 import { UnderlineTabs } from '@/components/ui/underline-tabs';
 
 const FRIDAY = 5;
@@ -49,9 +50,7 @@ export function DatesSheet({ today, initial, onDone, onClose }: DatesSheetProps)
       setDates(datesBetween(from, to).filter((day) => weekdayOf(day) <= FRIDAY));
       setStep('holidays');
     } else {
-      setDates(
-        dates.includes(date) ? dates.filter((day) => day !== date) : [...dates, date].sort(),
-      );
+      setDates(toggled(dates, date).sort());
     }
   }
 

@@ -5,6 +5,7 @@ import { notFound } from '@earlybell/domain/refusal';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { countWhere } from '../db/aggregates';
 import { keyset } from '../db/keyset';
 import { employees, jobs, messages, schools } from '../db/schema';
 import { atItsSchool } from '../jobs/job-rows';
@@ -37,8 +38,7 @@ export async function listAlerts(
   return oldestFirst.page(rows, limit);
 }
 
-const countOf = (outcome: Outcome): SQL<number> =>
-  sql`(count(*) filter (where ${messageOutcome} = ${outcome}))::int`;
+const countOf = (outcome: Outcome): SQL<number> => countWhere(eq(messageOutcome, outcome));
 
 export async function summarizeAlerts({ db }: Context, jobId: string): Promise<AlertSummary> {
   const thisJob = eq(jobs.id, jobId);

@@ -55,6 +55,6 @@ export async function assignJob(
   checkInReach(job.date, dateAt(now, job.school.timeZone));
 
   await assignDays(change, allDays ? assignableWith(job, days, now) : [job], person.id);
-  await queueAlertsForRest(change.context, tx, [job]);
+  if (days.length > 1) await queueAlertsForRest(change.context, tx, [job]);
   return readJob(tx, jobId);
 }

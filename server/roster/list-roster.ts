@@ -2,7 +2,8 @@ import { id, optionalLongText } from '@earlybell/domain/contract/fields';
 import type { RosterCounts, RosterEntry, RosterQuery } from '@earlybell/domain/contract/roster';
 import type { Employee, Page } from '@earlybell/domain/contract/shapes';
 import { notFound } from '@earlybell/domain/refusal';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
+import { countWhere, onlyRow } from '../db/aggregates';
 import type { Queryable } from '../db/database';
 import { keyset } from '../db/keyset';
 import { employees, preferences } from '../db/schema';
@@ -43,16 +44,13 @@ export async function listRoster(
 }
 
 export async function countRoster(db: Queryable): Promise<RosterCounts> {
-  const countOf = (who: SQL): SQL<number> => sql`count(*) filter (where ${who})`.mapWith(Number);
   const active = eq(employees.rosterStatus, 'active');
-  const [counts] = await db
-    .select({
-      active: countOf(active),
-      registered: countOf(sql`${active} and ${employees.registered}`),
-      inactive: countOf(sql`not ${active}`),
-    })
-    .from(employees);
-  return counts ?? { active: 0, registered: 0, inactive: 0 };
+  const counts = {
+    active: countWhere(active),
+    registered: countWhere(sql`${active} and ${employees.registered}`),
+    inactive: countWhere(not(active)),
+  };
+  return onlyRow(await db.select(counts).from(employees));
 }
 
 export async function getRosterEntry(db: Queryable, personId: string): Promise<RosterEntry> {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { employees, registrations, sessions } from '../../server/db/schema';
 import { lastCode } from '../support/last-code';
-import { button, field, fillIn, openTab, tap, text } from './support/actions';
+import { button, field, fillIn, openTab, signIn, tap, text } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const EMAIL = 'lee@example.org';
@@ -17,11 +17,6 @@ async function register(page: Page, employeeId: string) {
     Password: randomUUID(),
   });
   await tap(page, 'Register');
-}
-
-async function signIn(page: Page, { email, password }: { email: string; password: string }) {
-  await fillIn(page, { Email: email, Password: password });
-  await field(page, 'Password').press('Enter');
 }
 
 test('Acceptance check 1: Ineligible registration', async ({ server, open }) => {

@@ -4,23 +4,12 @@ import { chicagoTime, TOMORROW } from '../support/chicago';
 import type { TestServer } from '../support/test-server';
 import { button, tap, text } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { postJob } from './support/post-job';
 
 const SOCKET = /\/api\/live/;
 
-async function publish(server: TestServer, name: string) {
-  const { body: job } = await (
-    await server.addDispatcher()
-  ).post('/dispatch/jobs', {
-    id: randomUUID(),
-    schoolId: (await server.addSchool({ name })).id,
-    subject: 'Math',
-    grade: 'Grade 7',
-    date: TOMORROW,
-    startTime: '08:00',
-    endTime: '15:00',
-  });
-  return job;
-}
+const publish = async (server: TestServer, name: string) =>
+  postJob(await server.addDispatcher(), await server.addSchool({ name }), TOMORROW);
 
 /** Restarts the app, and waits until its socket is in and its first catch-up has fetched `path`. */
 async function goLive(page: Page, path: RegExp) {
