@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { employees, registrations, sessions } from '../../server/db/schema';
 import { lastCode } from '../support/last-code';
-import { button, field, fillIn, openTab, signIn, tap, text } from './support/actions';
+import { button, fillIn, openTab, signIn, tap, text } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const EMAIL = 'lee@example.org';
