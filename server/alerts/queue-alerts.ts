@@ -88,7 +88,6 @@ export async function queueNotices(
   tx: Transaction,
   kind: NoticeKind,
   days: PostingDay[],
-  among: SQL = sql`true`,
 ): Promise<void> {
   const now = context.clock.now();
   await tx.execute(sql`
