@@ -1,9 +1,12 @@
+import { limits } from '@earlybell/domain/limits';
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../support/test-server';
 import { button, tap, text } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-const ROWS = 210;
+// Whole pages, so that the end is far from the page before it. A browser measures a covered
+// screen's rows as empty, and just after Back the list can misjudge its place by a few of them.
+const ROWS = 4 * limits.pageDefault;
 
 const row = (number: number) => new RegExp(`Room ${number}\\.`);
 
