@@ -1,3 +1,4 @@
+import { inBatches } from '@earlybell/domain/batches';
 import type { DispatchAssignment } from '@earlybell/domain/contract/shapes';
 import {
   APPROVALS_PER_CALL,
@@ -60,8 +61,7 @@ export const useFindReady = (): RouteMutation<typeof timesheetRoutes.ready> =>
 
 async function approveInBatches(all: Approval[]): Promise<number> {
   let approved = 0;
-  for (let start = 0; start < all.length; start += APPROVALS_PER_CALL) {
-    const approvals = all.slice(start, start + APPROVALS_PER_CALL);
+  for (const approvals of inBatches(all, APPROVALS_PER_CALL)) {
     approved += (await callApi(timesheetRoutes.approveReady, { body: { approvals } })).approved;
   }
   return approved;

@@ -1,4 +1,5 @@
 // A change is announced inside its transaction, so every process hears of it only if it commits.
+import { inBatches } from '@earlybell/domain/batches';
 import { sql } from 'drizzle-orm';
 import { prepared, type Queryable } from '../db/database';
 
@@ -30,11 +31,8 @@ async function notify(db: Queryable, change: Change): Promise<void> {
 }
 
 export async function announce(db: Queryable, change: JobsChange): Promise<void> {
-  for (let start = 0; start < change.jobIds.length; start += IDS_PER_NOTIFICATION) {
-    await notify(db, {
-      ...change,
-      jobIds: change.jobIds.slice(start, start + IDS_PER_NOTIFICATION),
-    });
+  for (const jobIds of inBatches(change.jobIds, IDS_PER_NOTIFICATION)) {
+    await notify(db, { ...change, jobIds });
   }
 }
 
