@@ -10,7 +10,7 @@ import { SEND_TASK } from './queue-alerts';
 
 // In UTC, so the clearing falls in the night across the US.
 const CRONTAB = `
-* * * * * sweep
+* * * * * plan_sweeps
 17 8 * * * clear ?fill=1d`;
 
 const HALF_MINUTE_MS = 30_000;
@@ -35,11 +35,14 @@ function optionsFor(context: Context, outbox: Outbox): RunnerOptions {
     // No task waits for sending, or a hanging channel would hold up the next wake.
     taskList: {
       [SEND_TASK]: () => void outbox.send(),
-      sweep: async (_payload, { job, addJob }) => {
+      // A crontab has nothing finer than a minute.
+      plan_sweeps: async (_payload, { job, addJob }) => {
+        await addJob('sweep', {});
+        await addJob('sweep', {}, { runAt: new Date(job.run_at.getTime() + HALF_MINUTE_MS) });
+      },
+      sweep: async () => {
         await failStuckClaims(context).catch(logFailure);
         void outbox.send();
-        // A crontab has nothing finer than a minute.
-        await addJob(SEND_TASK, {}, { runAt: new Date(job.run_at.getTime() + HALF_MINUTE_MS) });
       },
       clear: async () => {
         await clearExpiredAccess(context).catch(logFailure);
