@@ -1,10 +1,10 @@
 import type { Failure } from '@earlybell/domain/contract/shapes';
 import { FILE_TOO_LARGE, limits } from '@earlybell/domain/limits';
-import { Refusal } from '@earlybell/domain/refusal';
+import { Refusal, ruleRefusal } from '@earlybell/domain/refusal';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { isDatabaseAway } from '../db/errors';
+import { isDatabaseAway, violates } from '../db/errors';
 import { REQUEST_ID_HEADER } from './request-log';
 
 // What Express and its body parsers throw at a request that they cannot read.
@@ -28,6 +28,10 @@ function toRefusal(error: unknown): Refusal {
   }
   if (unreadable)
     return new Refusal(400, 'invalid', 'The address or body is not properly encoded.');
+  // A school's move to another time zone shifts its jobs without their holders' locks.
+  if (violates(error, 'jobs_no_double_booking')) {
+    return ruleRefusal('changed', 'Another assignment moved just now, and overlaps this one.');
+  }
   if (isDatabaseAway(error)) {
     return new Refusal(503, 'unavailable', 'Earlybell is briefly unavailable. Try again.');
   }

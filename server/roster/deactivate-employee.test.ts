@@ -1,6 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { chicagoTime, TOMORROW } from '../../test/support/chicago';
+import { someoneWaitsOn } from '../../test/support/lock-wait';
 import { serverPerFile } from '../../test/support/server-per-file';
 import type { TestAccount } from '../../test/support/test-server';
 import { employees, jobs } from '../db/schema';
@@ -56,14 +57,12 @@ test('an accept that races a deactivation leaves the job open', async () => {
 test('a deactivation with a new email does not deadlock with a change to the person’s job', async () => {
   const [dispatch, ana] = [await server.addDispatcher(), await server.addSubstitute()];
   const job = await server.addAssignment(ana);
-  const waiting = sql`select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
 
   const { answer } = await server.db.transaction(async (tx) => {
     await lockJobs(tx, eq(jobs.id, job.id));
     const leaving = { rosterStatus: 'inactive', email: 'home@example.org' };
     const answer = dispatch.patch(`/dispatch/roster/${ana.id}`, leaving);
-    await expect.poll(async () => (await server.db.execute(waiting)).rowCount).toBe(1);
+    await someoneWaitsOn(server.db);
     await recordHistory(tx, [job.id], {
       action: 'changed',
       actorId: ana.id,

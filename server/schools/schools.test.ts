@@ -2,9 +2,11 @@ import { instantAt } from '@earlybell/domain/school-time';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { HOME, TOMORROW } from '../../test/support/chicago';
+import { someoneWaitsOn } from '../../test/support/lock-wait';
 import { serverPerFile } from '../../test/support/server-per-file';
 import type { TestAccount } from '../../test/support/test-server';
-import { jobs, punches, timesheets } from '../db/schema';
+import { jobs, punches, schools, timesheets } from '../db/schema';
+import { followMoves } from './follow-moves';
 
 const server = serverPerFile();
 const SCHOOLS = '/dispatch/schools';
@@ -131,6 +133,22 @@ test('a move that would double-book someone is refused whole', async () => {
     `overlap:${TOMORROW}`,
   );
   expect((await dispatch.get(`${SCHOOLS}?search=otis`)).body.items).toMatchObject([school]);
+});
+
+test('an accept that a move makes overlap at that very moment is refused', async () => {
+  const ana = await server.addSubstitute();
+  const { schoolId } = await server.addAssignment(ana, { date: TOMORROW, startTime: '11:00' });
+  const school = await server.addSchool({ name: 'Otis' });
+  const morning = await server.addJob({ school, date: TOMORROW, endTime: '11:00' });
+
+  const { answer } = await server.db.transaction(async (tx) => {
+    await tx.update(schools).set({ timeZone: 'America/New_York' }).where(eq(schools.id, schoolId));
+    await followMoves(tx, [schoolId]);
+    const answer = ana.post(`/jobs/${morning.id}/accept`);
+    await someoneWaitsOn(server.db);
+    return { answer };
+  });
+  expect(await answer).toMatchObject({ status: 409, body: { error: 'changed' } });
 });
 
 test('putting a school in its right place clears the off-site flags of pending hours', async () => {
