@@ -16,6 +16,8 @@ export interface Row {
 /** One way to read a file: a sheet of a workbook, or text split at one kind of separator. */
 export interface Table {
   sheetName?: string;
+  /** Text in an encoding from before Unicode, whose accents cannot be taken on trust. */
+  legacyText?: boolean;
   /** The rows that hold something: all of them, or those among the first `most`. */
   rows(most?: number): Row[];
 }
@@ -41,7 +43,6 @@ const tidy = (cell: string): string =>
     .normalize()
     .replace(FULL_WIDTH, (letters) => letters.normalize('NFKC'))
     .replace(/(?!\p{Join_Control})\p{Format}/gu, '')
-    .replace(/[^\S\n]+/g, ' ')
     .trim()
     .replace(/^="(.*)"$|^'(\d+)$/, '$1$2');
 
@@ -58,6 +59,7 @@ function textTables(file: Buffer): Table[] {
   if (!encoding) throw notATable();
   const text = iconv.decode(file, encoding).replace(/\r{1,2}\n|\r/g, '\n');
   return SEPARATORS.map((delimiter) => ({
+    legacyText: encoding === 'Windows-1252',
     rows(most) {
       const { data, errors } = Papa.parse<string[]>(text, {
         delimiter,

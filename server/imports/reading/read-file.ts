@@ -5,6 +5,7 @@ import { invalidField } from '@earlybell/domain/refusal';
 import { tooLarge, unreadable } from '../refusals';
 import { BadRow, excerpt, squeeze, type FileFormat } from './file-format';
 import { findHeader, type Header } from './find-header';
+import { refuseGarbledText } from './garbled-text';
 import { openTables, type Row } from './open-tables';
 
 export interface Numbered<Item> {
@@ -32,10 +33,13 @@ function checkChoice(chosen: Columns, fields: string[], header: Row): void {
   }
 }
 
+const takenColumns = (columns: Columns): number[] =>
+  Object.values(columns).filter((column) => column !== undefined);
+
 /** The title of a column that was taken, if another has the same title and other contents. */
 function contestedTitle({ row, columns, sample }: Header<string>): string | undefined {
   const titles = row.cells.map(squeeze);
-  const taken = Object.values(columns).filter((column) => column !== undefined);
+  const taken = takenColumns(columns);
   return row.cells.find((_, rival) =>
     taken.some(
       (column) =>
@@ -55,7 +59,7 @@ function sortRows<Field extends string, Item>(
   const cellIn =
     ({ cells }: Row) =>
     (field: Field) =>
-      cells[columns[field] ?? -1] ?? '';
+      cells[columns[field] ?? -1]?.replace(/[^\S\n]+/g, ' ') ?? '';
 
   for (const row of rows) {
     // Printed reports repeat their header on each page.
@@ -115,8 +119,10 @@ export function readFile<Item>(
 
   const lacking = format.lacks(columns);
   const contested = chosen ? undefined : contestedTitle(header);
-  if (!lacking && !contested)
+  if (!lacking && !contested) {
+    if (table.legacyText) refuseGarbledText(rows, takenColumns(columns));
     return { ...outline, ...sortRows(format, { ...header, columns }, rows) };
+  }
   const unclear = lacking
     ? `No column was found for the ${lacking}. Choose one, or check that the file has a header row.`
     : `Two columns are titled “${contested}”. Choose one, or rename the other.`;
