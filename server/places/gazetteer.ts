@@ -9,6 +9,8 @@ const SPELLED_OUT = new Map(
     ft: 'fort',
     mt: 'mount',
     hts: 'heights',
+    spgs: 'springs',
+    twp: 'township',
     n: 'north',
     s: 'south',
     e: 'east',
@@ -23,13 +25,46 @@ export const wordsOf = (text: string): string[] =>
     .toLowerCase()
     .match(/[a-z]+|\d+/g) ?? [];
 
-const stateCodes = new Map(
-  getStates()
+// As newspapers and envelopes shorten them.
+const SHORT_STATES = {
+  ala: 'AL',
+  ariz: 'AZ',
+  ark: 'AR',
+  calif: 'CA',
+  colo: 'CO',
+  conn: 'CT',
+  del: 'DE',
+  fla: 'FL',
+  ill: 'IL',
+  ind: 'IN',
+  kan: 'KS',
+  mass: 'MA',
+  mich: 'MI',
+  minn: 'MN',
+  miss: 'MS',
+  mont: 'MT',
+  neb: 'NE',
+  nev: 'NV',
+  okla: 'OK',
+  ore: 'OR',
+  penn: 'PA',
+  tenn: 'TN',
+  tex: 'TX',
+  wash: 'WA',
+  wva: 'WV',
+  wis: 'WI',
+  wisc: 'WI',
+  wyo: 'WY',
+};
+
+const stateCodes = new Map([
+  ...Object.entries(SHORT_STATES),
+  ...getStates()
     .filter(({ code }) => code)
     .flatMap(({ code, name }) =>
       [code, name].map((spelling) => [wordsOf(spelling).join(''), code] as const),
     ),
-);
+]);
 
 export const findStateCode = (words: string[]): string | undefined =>
   stateCodes.get(words.join(''));
@@ -68,8 +103,8 @@ const median = (values: number[]): number =>
 export function findTown(words: string[], stateCode: string): Place | undefined {
   const towns = townsByState.get(stateCode) ?? indexTowns(stateCode);
   const key = townKey(words);
-  // The post office knows New York City as New York.
-  const zips = towns.get(key) ?? towns.get(key.replace(/city$/, ''));
+  // The post office knows New York City as New York, and Canton Township as Canton.
+  const zips = towns.get(key) ?? towns.get(key.replace(/(city|township)$/, ''));
   if (!zips?.[0]) return undefined;
   return {
     lat: median(zips.map((zip) => zip.latitude)),

@@ -24,14 +24,35 @@ test.each([
   ['North Chicago, IL', 'North Chicago, IL'],
   ['Española, NM', 'Espanola, NM'],
   ['New York City, NY', 'New York, NY'],
+  ['Canton Twp, Mich.', 'Canton, MI'],
+  ['Colorado Spgs CO', 'Colorado Springs, CO'],
+  ['The Bronx, NY', 'Bronx, NY'],
+  ['Orrington Ave Evanston Ill.', 'Evanston, IL'],
+  ['Evanston, Cook County, Illinois, United States', 'Evanston, IL'],
+  ['1603 Orrington Ave, Evanston, IL, Apt. 4B', 'Evanston, IL'],
+  ['1603 Orrington Ave, Evanston 60201 #4', 'Evanston, IL 60201'],
+  ['1603 Orrington Ave, 2nd floor 60201', 'Evanston, IL 60201'],
+  ['1603 Orrington Ave 60201 Evanston', 'Evanston, IL 60201'],
+  ['６０２０１', 'Evanston, IL 60201'],
+  ['Lot 10001, Evanston, IL', 'Evanston, IL'],
+  ['45 Elm St Windsor CT', 'Windsor, CT'],
 ])('%s is understood as %s', (address, label) => {
   expect(findPlace(address)?.label).toBe(label);
 });
 
-test.each(['10001 Elm St', 'PO Box 10001', 'Springfield', 'Nowhere, IL', '00000', 'USA', ','])(
-  '%s cannot be placed',
-  (address) => expect(findPlace(address)).toBeUndefined(),
-);
+test.each([
+  '10001 Elm St',
+  'PO Box 10001',
+  'Springfield',
+  'Nowhere, IL',
+  '00000',
+  'USA',
+  ',',
+  '45 Windsor Ct',
+  '12 County Road 10001',
+  '41.88183, -87.60201',
+  'Mt Lebanon, PA',
+])('%s cannot be placed', (address) => expect(findPlace(address)).toBeUndefined());
 
 test('a substitute or a dispatcher can place an address, and nobody else', async () => {
   const address = { address: 'Evanston, IL' };
