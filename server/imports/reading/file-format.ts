@@ -39,7 +39,9 @@ export const squeeze = (text: string): string =>
     .replace(/[^a-z\d]/g, '');
 
 export const withoutFiller = (cell: string): string =>
-  /^(-+|—|0|#?n\/?a|none|<?null>?|unknown|tb[ad]|not available)$/i.test(cell) ? '' : cell;
+  /^(-+|[–—†‡]|0|n\/?a|none|<?null>?|unknown|tb[ad]|not available|no data)$/i.test(cell)
+    ? ''
+    : cell;
 
 const EXCERPT_LENGTH = 60;
 

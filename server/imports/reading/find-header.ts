@@ -13,8 +13,9 @@ export interface Header<Field extends string> {
   sample: Row[];
 }
 
-/** A title counts with its brackets, as in "Name (last)", and without, as in "Email (optional)". */
-const spellingsOf = (title: string): string[] => [title, title.replace(/\(.*\)/, '')].map(squeeze);
+/** A title counts whole, as in "Name (last)", and bare, as in "Email (optional)" or "ZIP [School] 2024". */
+const spellingsOf = (title: string): string[] =>
+  [title, title.replace(/\(.*\)|\[.*/g, '')].map(squeeze);
 
 function findColumn(
   { titles, holds = Boolean }: ColumnKind,
@@ -25,20 +26,28 @@ function findColumn(
     spellings.flatMap((ways, column) => (ways.some((way) => title.test(way)) ? column : [])),
   );
   const cellsOf = (column: number): string[] => sample.flatMap((row) => row.cells[column] || []);
+  const shareHeld = (column: number): number =>
+    cellsOf(column).filter((cell) => holds(cell)).length / cellsOf(column).length;
   return (
-    titled.find((column) => cellsOf(column).some((cell) => holds(cell))) ??
+    titled.find((column) => shareHeld(column) > 0.5) ??
+    titled.find((column) => shareHeld(column) > 0) ??
     // One that is empty so far may be filled further down.
     titled.find((column) => cellsOf(column).length === 0)
   );
 }
+
+/** A header of two rows, as when "Name" spans "First" and "Last", has titles under its own gaps. */
+const continues = (upper: Header<string>, lower: Header<string>): boolean =>
+  [upper, lower].every(({ columns }) => Object.keys(columns).length > 1) &&
+  Object.values(lower.columns).some((column = 0) => !upper.row.cells[column]);
 
 function headersIn<Field extends string>(
   table: Table,
   kinds: Record<Field, ColumnKind>,
 ): Header<Field>[] {
   const rows = table.rows(SAMPLE_ROWS);
-  return rows.slice(0, MOST_TITLE_ROWS).map((row, index) => {
-    const sample = rows.slice(index + 1);
+  function headerAt(row: Row): Header<Field> {
+    const sample = rows.filter(({ number }) => number > row.number);
     const spellings = row.cells.map(excerpt).map(spellingsOf);
     const columns: Columns<Field> = {};
     for (const field in kinds) {
@@ -46,6 +55,18 @@ function headersIn<Field extends string>(
       if (column !== undefined) columns[field] = column;
     }
     return { table, row, columns, sample };
+  }
+
+  const headers = rows.slice(0, MOST_TITLE_ROWS).map(headerAt);
+  return headers.map((header, index) => {
+    const below = headers[index + 1];
+    if (!below || !continues(header, below)) return header;
+    const length = Math.max(header.row.cells.length, below.row.cells.length);
+    const cells = Array.from(
+      { length },
+      (_, column) => below.row.cells[column] || header.row.cells[column] || '',
+    );
+    return headerAt({ ...below.row, cells });
   });
 }
 

@@ -26,6 +26,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 // Given a free choice, a detector can take a short Western list for Polish and read Muñoz as Muńoz.
 const OFFICE_ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252'];
 const FULL_WIDTH = /[\uff01-\uff5e]+/g;
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NULL|NUM|DIV\/0)!)$/;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const MOST_UNPACKED_BYTES = 5 * limits.fileBytes;
 // Far enough past the limit to tell that a file is over it.
@@ -36,7 +37,10 @@ const notATable = (): Refusal =>
     'That is not a CSV or XLSX file, or it is damaged or locked. Save it again as one of those.',
   );
 
-/** Drops what cannot be seen, and the `="00412"` or `'00412` with which exports protect a zero. */
+/**
+ * Drops what cannot be seen, a formula's error, the quotes of a cell that follows ", ", and the
+ * `="00412"` or `'00412` with which exports protect a zero.
+ */
 const tidy = (cell: string): string =>
   cell
     .toWellFormed()
@@ -44,7 +48,8 @@ const tidy = (cell: string): string =>
     .replace(FULL_WIDTH, (letters) => letters.normalize('NFKC'))
     .replace(/(?!\p{Join_Control})\p{Format}/gu, '')
     .trim()
-    .replace(/^="(.*)"$|^'(\d+)$/, '$1$2');
+    .replace(FORMULA_ERROR, '')
+    .replace(/^=?"([^"]*)"$|^'(\d+)$/, '$1$2');
 
 const filledRows = (grid: string[][]): Row[] =>
   grid
@@ -102,6 +107,8 @@ function openWorkbook(file: Buffer): WorkBook {
 /** A whole number reads as it is shown (00412), unless that would round it or add punctuation. */
 function textOf(cell?: CellObject): string {
   if (cell?.v === undefined || cell.t === 'e') return '';
+  // Excel keeps 15 digits of a number, so a longer ID must not pass for a whole one.
+  if (typeof cell.v === 'number' && cell.v >= 1e15) return cell.v.toExponential();
   return Number.isInteger(cell.v) && cell.w && !/[.,+]/.test(cell.w) ? cell.w : String(cell.v);
 }
 

@@ -37,6 +37,10 @@ test.each(
     ),
     '"Last, First" names': csv('Staff No;Name', '00412;Muñoz, Ana', '00007;Peña Jr., Sam'),
     'full names': csv('EmployeeID,Full Name', '00412,Ana Muñoz', '00007,Sam Peña'),
+    'first names under "Name"': csv('ID,Name,Surname', '00412,Ana,Muñoz', '00007,Sam,Peña'),
+    'first names and full names': csv('ID,First,Name', '00412,Ana,ANA M. Muñoz', '00007,Sam,Peña'),
+    'a header of two rows': csv('ID,Name,', ',First,Last', '00412,Ana,Muñoz', '00007,Sam,Peña'),
+    'spaces before quotes': csv('ID, Last, First', '00412, "Muñoz", "Ana"', '00007, "Peña", Sam'),
     'numbers that a workbook shows with zeros': xlsx({ Staff: SHEET }),
   }),
 )('a roster with %s reads the same', (_, file) => {
@@ -58,8 +62,41 @@ test.each([
   ['Kim J. Lee III', 'Lee'],
   ['Maria de la Cruz', 'de la Cruz'],
   ['García López, Ana', 'García López'],
+  ['Mary Ann Van Dyke', 'Van Dyke'],
+  ['Dr. Kim Lee, Ph.D.', 'Lee'],
+  ['Robert (Bob) Smith (000412)', 'Smith'],
+  ['Naoko Ii', 'Ii'],
 ])('the last name in %s is %s', (name, lastName) => {
   expect(people(csv('ID;Name', `1;${name}`))).toMatchObject([{ lastName }]);
+});
+
+test.each([';Ana García de León', ';José Ortega y Gasset', ';Lee K.', 'Bob;Robert Smith'])(
+  'no last name is guessed from %s',
+  (names) => {
+    expect(read(csv('ID;First;Name', `1;${names}`)).problems).toEqual([
+      { row: 2, message: expect.stringContaining('Last, First') },
+    ]);
+  },
+);
+
+test.each([
+  ['Legal Name - Last Name,Email - Primary Work', '10412.0,Lee,kim@example.org'],
+  ['Legal Last Name,Work Contact: Work Email', '"10,412",Lee,Kim Lee <kim@example.org>'],
+  ['Last,Alternate Email', '10412,Lee,mailto:kim@example.org'],
+])('an export with %s is understood', (titles, row) => {
+  expect(people(csv(`File #,${titles}`, row))).toMatchObject([
+    { employeeId: '10412', lastName: 'Lee', email: 'kim@example.org' },
+  ]);
+});
+
+test('an ID with more digits than a workbook keeps is left out', () => {
+  const file = xlsx({
+    Staff: [
+      ['ID', 'Last'],
+      [1234567890123450, 'Lee'],
+    ],
+  });
+  expect(read(file).problems).toEqual([{ row: 2, message: expect.stringContaining('shortened') }]);
 });
 
 test.each([
@@ -69,9 +106,23 @@ test.each([
   ['Active?', 'Y', 'active'],
   ['Inactive', 'yes', 'inactive'],
   ['Status', '', undefined],
+  ['Position Status', 'A - Active', 'active'],
+  ['Status', 'T-Terminated', 'inactive'],
+  ['Status', 'Non-active', 'inactive'],
+  ['Status', 'Paid Leave', 'inactive'],
+  ['Status', 'Part-Time', undefined],
   ['Marital Status', 'Separated', undefined],
 ])('under %s, "%s" means %s', (title, cell, rosterStatus) => {
   expect(people(csv(`ID,Surname,${title}`, `1,Lee,${cell}`))).toMatchObject([{ rosterStatus }]);
+});
+
+test('of two status columns, the one that gives the kind of work is passed over', () => {
+  const file = csv(
+    'ID,Last,Employment Status,Status',
+    '1,Lee,Part-Time,Inactive',
+    '2,Ng,Terminated,Inactive',
+  );
+  expect(people(file)).toMatchObject([{ rosterStatus: 'inactive' }, { rosterStatus: 'inactive' }]);
 });
 
 test('a column that is filled only far down the file is still read', () => {
@@ -95,6 +146,13 @@ test('each problem names its row and its cause, and of a repeated row the first 
       '1.23E+11,Lee',
       '6,Lee, Kim,,Active',
       'Total,8',
+      'Totals:,Employees:8',
+      'N/A,Lee',
+      '7,#REF!',
+      '8,Lee,,Active (On Leave)',
+      '9,Nguy?n',
+      '10,MuÃ±oz',
+      '11,Sol’s',
     ),
   );
   expect(good).toMatchObject([{ row: 2, item: { lastName: 'Lee' } }]);
@@ -108,6 +166,13 @@ test('each problem names its row and its cause, and of a repeated row the first 
       /^9 .*shortened/,
       /^10 .*more cells/,
       /^11 .*not a last name/,
+      /^12 .*not a last name/,
+      /^13 .*employee ID/,
+      /^14 Enter a last name/,
+      /^15 .*unclear/,
+      /^16 .*lost a letter/,
+      /^17 .*lost a letter/,
+      /^18 .*lost a letter/,
     ].map((cause) => expect.stringMatching(cause)),
   );
 });

@@ -5,34 +5,56 @@ import type { Employee } from '@earlybell/domain/contract/shapes';
 import type { z } from 'zod';
 import { BadRow, checkRow, excerpt, squeeze, withoutFiller, type FileFormat } from './file-format';
 import { splitFullName } from './full-name';
+import { readStatus, tellsStatus } from './roster-status';
 
 /** What a row leaves empty stays as it is on the roster. */
 export interface RosterRow extends z.output<typeof employeeDetails> {
   rosterStatus?: Employee['rosterStatus'];
 }
 
+type Field = keyof typeof importFields.roster;
+type Cells = (field: Field) => string;
+
 const PERSON = '(employee|empl?|ee|staff|sub|substitute|teacher|worker|person|personnel|associate)';
 const NUMBER = '(id|identifier|no|nr|nbr|num|number|code)';
 const titled = (pattern: string): RegExp => new RegExp(`^${PERSON}?(legal)?(${pattern})$`);
 
-const YES = /^(yes|y|true|1)$/;
-const NO = /^(no|n|false|0)$/;
-const ACTIVE =
-  /^(active.*|a|act|current|employed|enabled|(re)?hired?|available|working|(full|part)time|oncall)$/;
-const INACTIVE =
-  /^((in|not|non)active.*|i|term|termed|terminated.*|resigned|retired|separated|former|left|quit|dismissed|disabled|deactivated|archived|suspended|deceased|(on)?leave.*|loa|donotuse)$/;
+// As in "Work Contact: Work Email" and "Email - Primary Work".
+const emailTitled = (kinds: string): RegExp =>
+  titled(`(${kinds})*e?mail(address|addr|id)?(${kinds})*1?`);
 
-function readStatus(cell: string, title: string): RosterRow['rosterStatus'] {
-  if (cell === '') return undefined;
-  const word = squeeze(cell);
-  // Under "Terminated?", a yes means the opposite.
-  const [meansActive, meansInactive] = /inactive|term/.test(squeeze(title)) ? [NO, YES] : [YES, NO];
-  if (ACTIVE.test(word) || meansActive.test(word)) return 'active';
-  if (INACTIVE.test(word) || meansInactive.test(word)) return 'inactive';
-  throw new BadRow(`The status “${excerpt(cell)}” is unclear. Use Active or Inactive.`);
+// Left by an earlier save in the wrong encoding: Nguy?n, MuÃ±oz, and Sol’s for Solís.
+const LOST_LETTERS = /\p{L}\?|\?\p{L}|\ufffd|Ã[¡-¿‰‘“š]|â€|\p{Ll}’s$/u;
+// As in a closing line of "Total, 42" or "Count of employees: 42".
+const NO_NAME = /^\P{Letter}+$|: ?[\d,]+$/u;
+
+function readEmployeeId(cell: string): string {
+  if (/^\d([.,]\d+)?E\+\d+$/i.test(cell)) {
+    throw new BadRow(
+      `A spreadsheet has shortened the employee ID to ${excerpt(cell)}. Format its column as text.`,
+    );
+  }
+  // A program that takes the ID 10412 for an amount writes 10,412 or 10412.0.
+  const [, digits] = /^(\d+|\d{1,3}(?:,\d{3})+)(?:\.00?)?$/.exec(cell) ?? [];
+  return digits?.replaceAll(',', '') ?? withoutFiller(cell);
 }
 
-export const rosterFormat: FileFormat<keyof typeof importFields.roster, RosterRow> = {
+function readEmail(cell: string): string {
+  const email = withoutFiller(cell).replace(/^mailto:|^[^<]*<([^<>]*)>$/i, '$1');
+  if (!email || emailField.safeParse(email).success) return email;
+  throw new BadRow(`“${excerpt(cell)}” is not an email address.`);
+}
+
+function readName(cell: Cells, title: Cells): { firstName: string; lastName: string } {
+  const [firstName, lastName, fullName] = [cell('firstName'), cell('lastName'), cell('fullName')];
+  // Beside a column of last names, a "Name" of one word is the first name.
+  const nameIsFirst =
+    title('lastName') && squeeze(title('fullName')) === 'name' && !/[ ,]/.test(fullName);
+  if (nameIsFirst) return { firstName: firstName || fullName, lastName };
+  return lastName ? { firstName, lastName } : splitFullName(fullName, firstName);
+}
+
+export const rosterFormat: FileFormat<Field, RosterRow> = {
   columnKinds: {
     employeeId: {
       titles: [
@@ -41,19 +63,19 @@ export const rosterFormat: FileFormat<keyof typeof importFields.roster, RosterRo
         new RegExp(`^(badge|payroll|file|local|district|user)${NUMBER}$|^badge$`),
       ],
     },
-    lastName: { titles: [titled('last(name|nm)?|surname|familyname|lname|namelast')] },
-    firstName: { titles: [titled('first(name|nm)?|given(name)?|forename|fname|namefirst')] },
+    lastName: { titles: [titled('(name)?(last(name|nm)?|surname|familyname)|lname')] },
+    firstName: { titles: [titled('(name)?(first(name|nm)?|given(names?)?)|forename|fname')] },
     fullName: {
       titles: [
         titled('(full|display|payroll)?name|(name)?last(name)?first(name)?(mi)?'),
         new RegExp(`^${PERSON}$`),
       ],
-      holds: (cell) => !/\d/.test(cell),
+      holds: (cell) => !/^[^(]*\d/.test(cell),
     },
     email: {
       titles: [
-        titled('(work|business|primary|district|school)?e?mail(address|addr|id)?1?'),
-        titled('(personal|home|contact|preferred)e?mail(address)?'),
+        emailTitled('work(contact)?|business|company|primary|district|school'),
+        emailTitled('personal|home|contact|preferred|primary|alternate'),
       ],
     },
     status: {
@@ -62,6 +84,7 @@ export const rosterFormat: FileFormat<keyof typeof importFields.roster, RosterRo
         /^(is|currently)?(active|employed|enabled)(flag|status|yn|inactive|employee)?$/,
         /^(is)?(inactive|terminated)$/,
       ],
+      holds: tellsStatus,
     },
   },
 
@@ -71,22 +94,17 @@ export const rosterFormat: FileFormat<keyof typeof importFields.roster, RosterRo
   },
 
   readRow(cell, title) {
-    const employeeId = cell('employeeId');
-    if (/^\d([.,]\d+)?E\+\d+$/i.test(employeeId)) {
-      throw new BadRow(
-        `A spreadsheet has shortened the employee ID to ${excerpt(employeeId)}. Format its column as text.`,
-      );
-    }
-    const email = withoutFiller(cell('email'));
-    if (email && !emailField.safeParse(email).success) {
-      throw new BadRow(`“${excerpt(email)}” is not an email address.`);
-    }
-    const name = cell('lastName')
-      ? { firstName: cell('firstName'), lastName: cell('lastName') }
-      : splitFullName(cell('fullName'), cell('firstName'));
-    // As in a closing line of "Total, 42".
-    if (/^\P{Letter}+$/u.test(name.lastName)) {
+    const employeeId = readEmployeeId(cell('employeeId'));
+    const email = readEmail(cell('email'));
+    const name = readName(cell, title);
+    if (NO_NAME.test(name.lastName)) {
       throw new BadRow(`“${excerpt(name.lastName)}” is not a last name.`);
+    }
+    const damaged = Object.values(name).find((part) => LOST_LETTERS.test(part));
+    if (damaged) {
+      throw new BadRow(
+        `“${excerpt(damaged)}” has lost a letter to the wrong encoding. Correct it, and save the file as CSV UTF-8 or XLSX.`,
+      );
     }
     return {
       ...checkRow(employeeDetails, { employeeId, email, ...name }),

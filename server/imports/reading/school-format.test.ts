@@ -35,6 +35,31 @@ test.each(
       'School,Site Name,Address,Lat,Lon',
       `4061,Harbor School,"${ADDRESS}",42.3888,-71.0041`,
     ),
+    'a building under "School"': csv(
+      'SCHOOL,NAME,ADDRESS,Y,X',
+      `OLD PIER BLDG,Harbor School,"${ADDRESS}",42.3888,-71.0041`,
+    ),
+    'shortened titles': csv(
+      'FACIL_NAME,MSTREE,LSTREE,FACIL_CITY,LSTATE,POSTAL_COD,LATCOD,LONCOD',
+      'Harbor School,PO Box 9,12 Harbor St,Boston,MA,02128,42.3888,-71.0041',
+    ),
+    'an address title with an ending of its own': csv(
+      'NAME,ADDRESS_TYPE,ADDRESS_AB,CITY,STATE,ZIP,LAT,LON',
+      'Harbor School,Main,12 Harbor St,Boston,MA,02128,42.3888,-71.0041',
+    ),
+    'a source after each title, and marks for no value': csv(
+      'School Name,Location Address 1 [School] 2024-25,Address 2 [School] 2024-25,ZIP,Latitude [School] 2024-25,Longitude [School] 2024-25',
+      `Harbor School,"${ADDRESS}",†,No Data,42.3888,-71.0041`,
+    ),
+    'the house number twice': csv(
+      'Name,Street Number,Address,Lat,Lon',
+      `Harbor School,12,"${ADDRESS}",42.3888,-71.0041`,
+    ),
+    'a header of two rows': csv(
+      'School,Address,,,,Position,',
+      ',Street,City,State,ZIP,Lat,Lon',
+      'Harbor School,12 Harbor St,Boston,MA,02128,42.3888,-71.0041',
+    ),
     'projected X and Y beside degrees': csv(
       'X,Y,Name,Address,POINT_X,POINT_Y',
       `790128.15,2967094.37,Harbor School,"${ADDRESS}",-71.0041,42.3888`,
@@ -92,11 +117,14 @@ test('a school that is repeated or cannot be placed is a problem, and a namesake
       'Otis;02128',
       'OTIS;9 ELM ST, 60201',
       'Adams;By the lake',
+      'Shaw;9 Elm St, Evanston, IL 90201',
+      'Hill;9 Elm St, Mt Lebanon, PA 15228',
     ),
   );
-  expect(good.map(({ row }) => row)).toEqual([2, 3]);
+  expect(good.map(({ row }) => row)).toEqual([2, 3, 7]);
   expect(problems).toEqual([
     { row: 4, message: 'It repeats the name and address of row 2.' },
     { row: 5, message: expect.stringContaining('Add its ZIP code') },
+    { row: 6, message: expect.stringContaining('CA 90201, far from Evanston, IL') },
   ]);
 });

@@ -3,7 +3,7 @@ import { schoolIdentity } from '@earlybell/domain/contract/schools';
 import type { School } from '@earlybell/domain/contract/shapes';
 import { parseDegrees, parsePosition, toPosition } from '@earlybell/domain/coordinates';
 import { milesBetween, type Position } from '@earlybell/domain/distance';
-import { findPlace } from '../../places/geocode';
+import { findNamedTown, findPlace } from '../../places/geocode';
 import { locateSchool } from '../../schools/locate-school';
 import { BadRow, checkRow, excerpt, withoutFiller, type FileFormat } from './file-format';
 
@@ -18,7 +18,7 @@ const CLOSING_COORDINATES = /\([-\d., ]+,[-\d. ]+\)$/;
 const addressPart = (part: string): RegExp[] => [
   new RegExp(`^(school)?(phys|physical|site|situs|loc|location|l)(street|address)?(${part})$`),
   new RegExp(
-    `^(school|sch|campus|facility|building|bldg|primary|full)?(street|address|addr)?(${part})$`,
+    `^(school|sch|campus|facility|facil|fac|institution|inst|building|bldg|primary|full)?(street|address|addr)?(${part})$`,
   ),
   new RegExp(`^(school)?(mail|mailing|m)(street|address)?(${part})$`),
 ];
@@ -51,7 +51,8 @@ function readAddress(cell: (field: Field) => string): string {
       .map((text) => text.trim())
       .filter(Boolean)
       .join(gap);
-  const lines = `${part('houseNumber')} ${part('address')}\n${part('secondLine')}`;
+  const hasNumber = part('address').startsWith(`${part('houseNumber')} `);
+  const lines = `${hasNumber ? '' : part('houseNumber')} ${part('address')}\n${part('secondLine')}`;
   const street = join(lines.split(/,? ?\n/), ', ');
   const zip = restoreZip(part('zip'));
   // Some lists give the whole address, and its parts again beside it.
@@ -69,13 +70,31 @@ function nearItsAddress(position: Position, address: string): Position | null {
   return readings.find((reading) => milesBetween(reading, place) < SAME_AREA_MILES) ?? null;
 }
 
+/** Nobody sees where an imported school lands, so a mistyped ZIP code must not move it. */
+function checkPlaceable(address: string): void {
+  const place = findPlace(address);
+  if (!place) {
+    throw new BadRow(
+      `“${excerpt(address)}” could not be placed. Add its ZIP code, or its latitude and longitude in degrees.`,
+    );
+  }
+  const town = findNamedTown(address);
+  if (town && milesBetween(place, town) > SAME_AREA_MILES) {
+    throw new BadRow(
+      `Its ZIP code is that of ${place.label}, far from ${town.label}. Correct one of them.`,
+    );
+  }
+}
+
 export const schoolFormat: FileFormat<Field, SchoolRow> = {
   columnKinds: {
     name: {
       titles: [
         /^(school|schl|sch)(name|nam|nm)$|^nameof(the)?school$/,
-        /^(name|schools?)$/,
-        /^(school)?(long|full|official|site|campus|facility|fac|location|loc|institution|inst|org|organization|entity)(name|nam|nm|n)$/,
+        // Where a map's layer has both, "School" is the building or the kind.
+        /^name$/,
+        /^schools?$/,
+        /^(school)?(long|full|official|site|campus|facility|facil|fac|location|loc|institution|inst|org|organization|entity)(name|nam|nm|n)$/,
         /^(school|schl|sch).*(name|label)|^(short|building|bldg|common|display)(name|nm)$/,
         /^(campus|site|facility|building|institution|label|title)$/,
       ],
@@ -84,8 +103,9 @@ export const schoolFormat: FileFormat<Field, SchoolRow> = {
     houseNumber: { titles: [/^(street|st|house|address|addr)(number|num|nbr|no)$/] },
     address: {
       titles: [
-        ...addressPart('(address|addres|addr|add|street|streetname)(line)?1?|addressfull'),
+        ...addressPart('(address|addres|addr|add|street?|streetname)(line)?1?|addressfull'),
         /^location1?$/,
+        /^(address|street)(?!.*(2|3|id|type|dir|suffix|city|state|zip|num|no$))/,
       ],
       holds: holdsWords,
     },
@@ -94,7 +114,7 @@ export const schoolFormat: FileFormat<Field, SchoolRow> = {
       titles: addressPart('city|cityname|town|citytown|municipality|community|citystate(zip)?'),
     },
     state: { titles: addressPart('state|st|state(code|abbr|name)'), holds: holdsWords },
-    zip: { titles: addressPart('zip5?|zip(code|cd)|(zip)?post(al)?code|postal') },
+    zip: { titles: addressPart('zip5?|zip(code|cd)|(zip)?post(al)?(code?|cd)|postal') },
     lat: { titles: axis('lat|latitude', 'y'), holds: holdsDegrees },
     lng: { titles: axis('lon|lng|long|longitude', 'x'), holds: holdsDegrees },
     coordinates: {
@@ -115,11 +135,7 @@ export const schoolFormat: FileFormat<Field, SchoolRow> = {
     });
     const given = toPosition(cell('lat'), cell('lng')) ?? positionIn(cell('coordinates'));
     const exact = given && nearItsAddress(given, address);
-    if (!exact && !findPlace(address)) {
-      throw new BadRow(
-        `“${excerpt(address)}” could not be placed. Add its ZIP code, or its latitude and longitude in degrees.`,
-      );
-    }
+    if (!exact) checkPlaceable(address);
     return { name, address, ...locateSchool(address, exact) };
   },
 
