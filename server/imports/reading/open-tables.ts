@@ -16,8 +16,6 @@ export interface Row {
 /** One way to read a file: a sheet of a workbook, or text split at one kind of separator. */
 export interface Table {
   sheetName?: string;
-  /** Text in an encoding from before Unicode, whose accents cannot be taken on trust. */
-  legacyText?: boolean;
   /** The rows that hold something: all of them, or those among the first `most`. */
   rows(most?: number): Row[];
 }
@@ -64,7 +62,6 @@ function textTables(file: Buffer): Table[] {
   if (!encoding) throw notATable();
   const text = iconv.decode(file, encoding).replace(/\r{1,2}\n|\r/g, '\n');
   return SEPARATORS.map((delimiter) => ({
-    legacyText: encoding === 'Windows-1252',
     rows(most) {
       const { data, errors } = Papa.parse<string[]>(text, {
         delimiter,

@@ -5,7 +5,6 @@ import { invalidField } from '@earlybell/domain/refusal';
 import { tooLarge, unreadable } from '../refusals';
 import { BadRow, excerpt, squeeze, type FileFormat } from './file-format';
 import { findHeader, type Header } from './find-header';
-import { refuseGarbledText } from './garbled-text';
 import { openTables, type Row } from './open-tables';
 
 export interface Numbered<Item> {
@@ -33,13 +32,10 @@ function checkChoice(chosen: Columns, fields: string[], header: Row): void {
   }
 }
 
-const takenColumns = (columns: Columns): number[] =>
-  Object.values(columns).filter((column) => column !== undefined);
-
 /** The title of a column that was taken, if another has the same title and other contents. */
 function contestedTitle({ row, columns, sample }: Header<string>): string | undefined {
   const titles = row.cells.map(squeeze);
-  const taken = takenColumns(columns);
+  const taken = Object.values(columns).filter((column) => column !== undefined);
   return row.cells.find((_, rival) =>
     taken.some(
       (column) =>
@@ -119,10 +115,8 @@ export function readFile<Item>(
 
   const lacking = format.lacks(columns);
   const contested = chosen ? undefined : contestedTitle(header);
-  if (!lacking && !contested) {
-    if (table.legacyText) refuseGarbledText(rows, takenColumns(columns));
+  if (!lacking && !contested)
     return { ...outline, ...sortRows(format, { ...header, columns }, rows) };
-  }
   const unclear = lacking
     ? `No column was found for the ${lacking}. Choose one, or check that the file has a header row.`
     : `Two columns are titled “${contested}”. Choose one, or rename the other.`;

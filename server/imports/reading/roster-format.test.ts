@@ -172,7 +172,7 @@ test('each problem names its row and its cause, and of a repeated row the first 
       /^15 .*unclear/,
       /^16 .*lost a letter/,
       /^17 .*lost a letter/,
-      /^18 .*lost a letter/,
+      /^18 .*not a last name/,
     ].map((cause) => expect.stringMatching(cause)),
   );
 });

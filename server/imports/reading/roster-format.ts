@@ -3,6 +3,7 @@ import type { importFields } from '@earlybell/domain/contract/imports';
 import { employeeDetails } from '@earlybell/domain/contract/roster';
 import type { Employee } from '@earlybell/domain/contract/shapes';
 import type { z } from 'zod';
+import { checkSpelling } from './check-spelling';
 import { BadRow, checkRow, excerpt, squeeze, withoutFiller, type FileFormat } from './file-format';
 import { splitFullName } from './full-name';
 import { readStatus, tellsStatus } from './roster-status';
@@ -23,10 +24,8 @@ const titled = (pattern: string): RegExp => new RegExp(`^${PERSON}?(legal)?(${pa
 const emailTitled = (kinds: string): RegExp =>
   titled(`(${kinds})*e?mail(address|addr|id)?(${kinds})*1?`);
 
-// Left by an earlier save in the wrong encoding: Nguy?n, MuÃ±oz, and Sol’s for Solís.
-const LOST_LETTERS = /\p{L}\?|\?\p{L}|\ufffd|Ã[¡-¿‰‘“š]|â€|\p{Ll}’s$/u;
-// As in a closing line of "Total, 42" or "Count of employees: 42".
-const NO_NAME = /^\P{Letter}+$|: ?[\d,]+$/u;
+// As in a closing line of "Total, 42" or "Count of employees: 42", or Sol’s for Solís.
+const NO_NAME = /^\P{Letter}+$|: ?[\d,]+$|’s$/u;
 
 function readEmployeeId(cell: string): string {
   if (/^\d([.,]\d+)?E\+\d+$/i.test(cell)) {
@@ -100,12 +99,7 @@ export const rosterFormat: FileFormat<Field, RosterRow> = {
     if (NO_NAME.test(name.lastName)) {
       throw new BadRow(`“${excerpt(name.lastName)}” is not a last name.`);
     }
-    const damaged = Object.values(name).find((part) => LOST_LETTERS.test(part));
-    if (damaged) {
-      throw new BadRow(
-        `“${excerpt(damaged)}” has lost a letter to the wrong encoding. Correct it, and save the file as CSV UTF-8 or XLSX.`,
-      );
-    }
+    checkSpelling(name.firstName, name.lastName);
     return {
       ...checkRow(employeeDetails, { employeeId, email, ...name }),
       rosterStatus: readStatus(cell('status'), title('status')),

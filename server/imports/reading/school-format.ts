@@ -5,6 +5,7 @@ import { parseDegrees, parsePosition, toPosition } from '@earlybell/domain/coord
 import { milesBetween, type Position } from '@earlybell/domain/distance';
 import { findNamedTown, findPlace } from '../../places/geocode';
 import { locateSchool } from '../../schools/locate-school';
+import { checkSpelling } from './check-spelling';
 import { BadRow, checkRow, excerpt, withoutFiller, type FileFormat } from './file-format';
 
 export type SchoolRow = Omit<School, 'id'>;
@@ -133,6 +134,7 @@ export const schoolFormat: FileFormat<Field, SchoolRow> = {
       name: cell('name'),
       address: readAddress(cell),
     });
+    checkSpelling(name, address);
     const given = toPosition(cell('lat'), cell('lng')) ?? positionIn(cell('coordinates'));
     const exact = given && nearItsAddress(given, address);
     if (!exact) checkPlaceable(address);
