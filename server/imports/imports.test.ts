@@ -62,6 +62,26 @@ test('a row updates the entry with its ID, and never a registered email, a role 
   ]);
 });
 
+test('an ID that has lost or gained its zeros does not add the same person again', async () => {
+  for (const employeeId of ['001', '002', '003', '4'])
+    await server.addRosterEntry({ employeeId, lastName: 'Lee' });
+
+  const { body } = await importRoster(
+    csv('ID,Last,Status', '1,LEE,', '2,Shah,Retired', '3,Lee,', '003,Lee,', '004,Lee,'),
+  );
+
+  expect(body.problems).toEqual([
+    { row: 2, message: expect.stringContaining('as 001, not 1') },
+    { row: 6, message: expect.stringContaining('as 4, not 004') },
+  ]);
+  expect((await roster()).slice(3)).toMatchObject([
+    { employeeId: '2', rosterStatus: 'inactive', createdAt: server.clock.now() },
+    { employeeId: '3', rosterStatus: 'active' },
+    { employeeId: '4' },
+    { employeeId: 'D1' },
+  ]);
+});
+
 test('a status column reactivates and deactivates substitutes, but leaves dispatchers be', async () => {
   const ana = await server.addSubstitute({ employeeId: 'A1' });
   await server.addAssignment(ana);

@@ -1,3 +1,4 @@
+import { inBatches } from '@earlybell/domain/batches';
 import type { School } from '@earlybell/domain/contract/shapes';
 import { formatCount } from '@earlybell/domain/format';
 import { sql } from 'drizzle-orm';
@@ -6,7 +7,7 @@ import { schools } from '../db/schema';
 import { followMoves } from '../schools/follow-moves';
 import { hasMoved } from '../schools/locate-school';
 import { schoolColumns } from '../schools/school-rows';
-import { inBatches, type Importer, type Plan } from './plan';
+import { BATCH_ROWS, type Importer, type Plan } from './plan';
 import type { Numbered } from './reading/read-file';
 import { schoolFormat, type SchoolRow } from './reading/school-format';
 
@@ -50,9 +51,9 @@ export async function planSchools({ tx }: Importer, rows: Numbered<SchoolRow>[])
         ]
       : [],
     async carryOut() {
-      for (const batch of inBatches(added))
+      for (const batch of inBatches(added, BATCH_ROWS))
         await tx.insert(schools).values(batch).onConflictDoNothing();
-      for (const batch of inBatches(moved)) await moveSchools(tx, batch);
+      for (const batch of inBatches(moved, BATCH_ROWS)) await moveSchools(tx, batch);
       await followMoves(
         tx,
         moved.map((school) => school.id),

@@ -14,10 +14,4 @@ export interface Importer {
 }
 
 // Few enough for one statement's parameters, and for other requests to get a turn in between.
-const BATCH_ROWS = 1_000;
-
-export function* inBatches<Item>(items: Item[]): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += BATCH_ROWS) {
-    yield items.slice(start, start + BATCH_ROWS);
-  }
-}
+export const BATCH_ROWS = 1_000;

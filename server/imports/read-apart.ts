@@ -18,6 +18,8 @@ export type ReadAnswer<Item> =
   { contents: FileContents<Item> } | { refusal: ConstructorParameters<typeof Refusal> };
 
 const HEAP_MB = 512;
+// Node's default lets tens of megabytes of short-lived strings pile up.
+const YOUNG_HEAP_MB = 2;
 const TIMEOUT_MS = 60_000;
 
 // The reader lies beside this module both in the source and in the build.
@@ -27,7 +29,11 @@ const loader = extension === '.ts' ? ['--import', 'tsx'] : [];
 
 function runReader<Item>(request: ReadRequest): Promise<FileContents<Item>> {
   const reader = fork(READER, {
-    execArgv: [...loader, `--max-old-space-size=${HEAP_MB}`],
+    execArgv: [
+      ...loader,
+      `--max-old-space-size=${HEAP_MB}`,
+      `--max-semi-space-size=${YOUNG_HEAP_MB}`,
+    ],
     serialization: 'advanced',
     timeout: TIMEOUT_MS,
   });
