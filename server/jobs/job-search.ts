@@ -1,10 +1,13 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { isAnyOf } from '../db/conditions';
+import { isAmong } from '../db/conditions';
 import type { Queryable } from '../db/database';
 import { employees, jobs, schools } from '../db/schema';
 import { matchesSearch } from '../db/search';
 
 const FEW = 200;
+
+// Shown the ids, the planner takes longer to weigh each one than the query takes to run.
+const unseen = (ids: string[]): SQL => sql`(select unnest(${sql.param(ids)}::uuid[]))`;
 
 /** The ids that a search finds, or null if they are many. */
 async function findFew(
@@ -31,5 +34,5 @@ export async function narrowedBy(db: Queryable, search: string): Promise<SQL | u
     findFew(db, schools, search),
   ]);
   if (!personIds || !schoolIds) return undefined;
-  return sql`(${isAnyOf(jobs.acceptedBy, personIds)} or ${isAnyOf(jobs.schoolId, schoolIds)})`;
+  return sql`(${isAmong(jobs.acceptedBy, unseen(personIds))} or ${isAmong(jobs.schoolId, unseen(schoolIds))})`;
 }

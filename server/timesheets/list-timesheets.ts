@@ -5,6 +5,7 @@ import type { Instant } from '@earlybell/domain/instant';
 import { notFound } from '@earlybell/domain/refusal';
 import { and, eq, not, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
+import { isAmong } from '../db/conditions';
 import type { Queryable } from '../db/database';
 import { keyset } from '../db/keyset';
 import { employees, jobs, schools, timesheets } from '../db/schema';
@@ -24,15 +25,21 @@ async function selectTimesheets(
   limit: number,
   now: Instant,
 ): Promise<DispatchAssignment[]> {
+  // The page is chosen first, so that only its own rows are joined.
+  const page = db
+    .select({ jobId: timesheets.jobId })
+    .from(timesheets)
+    .where(where)
+    .orderBy(...oldestFirst.orderBy)
+    .limit(limit);
   const rows = await db
     .select({ ...dispatchJobColumns, timesheet: timesheetColumns })
     .from(timesheets)
     .innerJoin(jobs, ofItsJob)
     .innerJoin(schools, atItsSchool)
     .innerJoin(employees, byItsSubstitute)
-    .where(where)
-    .orderBy(...oldestFirst.orderBy)
-    .limit(limit);
+    .where(isAmong(timesheets.jobId, page))
+    .orderBy(...oldestFirst.orderBy);
   return toAssignments(db, rows, now);
 }
 

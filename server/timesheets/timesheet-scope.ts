@@ -1,5 +1,6 @@
 import type { PeriodSearch } from '@earlybell/domain/contract/timesheets';
-import { and, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, or, sql, type SQL } from 'drizzle-orm';
+import { isAmong } from '../db/conditions';
 import type { Queryable } from '../db/database';
 import { employees, jobs, schools, timesheets } from '../db/schema';
 import { matchesSearch } from '../db/search';
@@ -25,7 +26,7 @@ export async function inScope(
       .select({ id: jobs.id })
       .from(jobs)
       .where(and(theirs, within(jobs.date, period)));
-    return and(inPeriod, inArray(timesheets.jobId, theirJobs));
+    return and(inPeriod, isAmong(timesheets.jobId, theirJobs));
   }
   const itMatches = db
     .select({ matches: sql`${matches}` })
