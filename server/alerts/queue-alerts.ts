@@ -37,6 +37,10 @@ function eachChannel(context: Context): SQL {
   return sql`unnest(${sql.param(channels.filter((channel) => setUp[channel]))}::channel[]) ${via}`;
 }
 
+/** `offset 0` makes this cheap cut come before anyone's availability is looked up. */
+const homesNearSchool = (among: SQL): SQL => sql`lateral (
+  select * from ${preferences} where ${among} and ${inBoxAroundHome()} offset 0) ${preferences}`;
+
 // Due since the epoch, so that no clock can find it early. A job key would make publishers queue.
 async function wakeOutbox(tx: Transaction): Promise<void> {
   await tx.execute(sql`select from graphile_worker.add_job(${SEND_TASK}, run_at => 'epoch')`);
@@ -58,7 +62,7 @@ export async function queueJobAlerts(
       ${afterQuietHours(via, now)}, ${priorities.alert}, ${jobs.startsAt}, ${milesFromHome}
     from ${jobs} join ${schools} on ${atItsSchool}
       left join ${jobs} ${released} on ${released.id} = ${jobs.replacesJobId}
-      join ${preferences} on ${among} and ${inBoxAroundHome()} and ${matches(now)}
+      join ${homesNearSchool(among)} on ${matches(now)}
       join ${employees} on ${activeSubstitute}
       join ${eachChannel(context)} on ${takesAlertsBy(via)}
     where ${isAnyOf(jobs.postingId, postingIdsOf(days))}
