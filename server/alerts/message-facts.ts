@@ -11,6 +11,10 @@ export const isNotice = sql`${messages.kind} <> 'job_alert'`;
 export const isPending = sql`${messages.status} = 'pending'`;
 export const isClaimed = sql`${messages.status} = 'claimed'`;
 
+/** Naming both cases lets the planner use the index that each has. */
+export const anyMessageTo = (personId: string): SQL =>
+  sql`(${messages.personId} = ${personId} and (${isPending} or ${messages.status} <> 'pending'))`;
+
 export const messageOutcome = sql<Outcome>`case ${messages.status}
   when 'sent' then 'sent' when 'failed' then 'failed' else 'waiting' end`;
 

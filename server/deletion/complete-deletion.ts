@@ -1,6 +1,7 @@
 import type { DeletionRequest } from '@earlybell/domain/contract/deletion';
 import { eq } from 'drizzle-orm';
 import { eraseAccess } from '../accounts/erase-access';
+import { anyMessageTo } from '../alerts/message-facts';
 import type { Context } from '../context';
 import { isAnyOf } from '../db/conditions';
 import type { Transaction } from '../db/database';
@@ -24,9 +25,10 @@ import { getRequest } from './list-requests';
 /** The employee ID, name and hours stay: an employer must keep payroll records for three years. */
 async function erasePerson(tx: Transaction, personId: string, jobIds: string[]): Promise<void> {
   await eraseAccess(tx, personId);
-  for (const table of [preferences, unavailableDates, freedDates, hiddenSchools, messages]) {
+  for (const table of [preferences, unavailableDates, freedDates, hiddenSchools]) {
     await tx.delete(table).where(eq(table.personId, personId));
   }
+  await tx.delete(messages).where(anyMessageTo(personId));
   await tx
     .update(employees)
     .set({ rosterEmail: null, accountEmail: null, passwordHash: null, phoneE164: null })

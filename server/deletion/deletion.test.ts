@@ -69,17 +69,11 @@ test('completing leaves no email, phone or coordinates in any table, and the hou
     .values({ token: 'phone-of-ana', sessionHash: session!.tokenHash });
   await startReset(ana.email);
   const at = server.clock.now();
-  await server.db.insert(tables.messages).values({
-    kind: 'job_alert',
-    jobId: worked.id,
-    personId,
-    channel: 'email',
-    status: 'sent',
-    at,
-    notBefore: at,
-    jobStartsAt: at,
-    priority: 1,
-  });
+  const message = { jobId: worked.id, personId, at, notBefore: at, jobStartsAt: at, priority: 1 };
+  await server.db.insert(tables.messages).values([
+    { ...message, kind: 'job_alert', channel: 'email', status: 'sent' },
+    { ...message, kind: 'cancelled', channel: 'sms', notBefore: coming.startsAt },
+  ]);
   await marta.post(`/dispatch/timesheets/${worked.id}/approve`, { minutesWorked: 420 });
 
   const traces = [

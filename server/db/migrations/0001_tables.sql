@@ -294,7 +294,7 @@ CREATE INDEX "jobs_by_school" ON "jobs" USING btree ("school_id","date");--> sta
 CREATE INDEX "jobs_by_substitute" ON "jobs" USING btree ("accepted_by","starts_at","id","date") WHERE "jobs"."accepted_by" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_one_copy_per_release" ON "jobs" USING btree ("replaces_job_id") WHERE "jobs"."replaces_job_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_one_alert" ON "messages" USING btree ("job_id","person_id","channel") WHERE "messages"."kind" = 'job_alert';--> statement-breakpoint
-CREATE INDEX "messages_by_person" ON "messages" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "messages_by_person" ON "messages" USING btree ("person_id") WHERE "messages"."status" <> 'pending';--> statement-breakpoint
 CREATE INDEX "messages_notices" ON "messages" USING btree ("job_id") WHERE "messages"."kind" <> 'job_alert';--> statement-breakpoint
 CREATE INDEX "messages_sending_order" ON "messages" USING btree ("channel","priority","job_starts_at","distance_miles") WHERE "messages"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "messages_claimed" ON "messages" USING btree ("at") WHERE "messages"."status" = 'claimed';--> statement-breakpoint

@@ -47,7 +47,10 @@ export const messages = pgTable(
     uniqueIndex('messages_one_alert')
       .on(table.jobId, table.personId, table.channel)
       .where(sql`${table.kind} = 'job_alert'`),
-    index('messages_by_person').on(table.personId),
+    // With pending rows in it, each Publish would write a page of it for everyone alerted.
+    index('messages_by_person')
+      .on(table.personId)
+      .where(sql`${table.status} <> 'pending'`),
     index('messages_notices')
       .on(table.jobId)
       .where(sql`${table.kind} <> 'job_alert'`),
