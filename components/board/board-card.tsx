@@ -2,12 +2,12 @@ import type { BoardJob } from '@earlybell/domain/contract/board';
 import { formatClass } from '@earlybell/domain/format';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { CallButton } from '@/components/contact/call-button';
 import { Card } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/device/use-now';
 import { formatJobTimes } from '@/utils/job-text';
+import { AttentionCallButton } from './attention-call-button';
 import { formatCover, formatStart, standingOf, statusLooks } from './job-standing';
 
 function Countdown({ job }: { job: BoardJob }): ReactElement {
@@ -16,15 +16,23 @@ function Countdown({ job }: { job: BoardJob }): ReactElement {
       variant="caption"
       weight="semibold"
       tone="warning"
-    >{` · ${formatStart(job, useNow())}`}</Text>
+    >{`Class ${formatStart(job, useNow())}`}</Text>
   );
 }
 
-type BoardCardProps = { job: BoardJob; onOpen?: (jobId: string) => void };
+type BoardCardProps = {
+  job: BoardJob;
+  onOpen?: (jobId: string) => void;
+  onCallAround?: (jobId: string) => void;
+};
 
-export const BoardCard = memo(function BoardCard({ job, onOpen }: BoardCardProps): ReactElement {
+export const BoardCard = memo(function BoardCard({
+  job,
+  onOpen,
+  onCallAround,
+}: BoardCardProps): ReactElement {
   const cover = formatCover(job);
-  const toCall = onOpen && job.attention && job.acceptedBy;
+  const hasCall = onCallAround && job.attention;
   return (
     <View>
       <Card onPress={onOpen && (() => onOpen(job.id))} className="gap-0.5">
@@ -36,16 +44,16 @@ export const BoardCard = memo(function BoardCard({ job, onOpen }: BoardCardProps
         </View>
         <Text variant="label">{`${formatClass(job)} · ${formatJobTimes(job)}`}</Text>
         {cover ? (
-          <Text variant="caption" className={toCall ? 'min-h-touch pr-14' : undefined}>
-            {cover}
+          <View className={hasCall ? 'min-h-touch pr-14' : undefined}>
+            <Text variant="caption">{cover}</Text>
             {job.attention && <Countdown job={job} />}
-          </Text>
+          </View>
         ) : null}
       </Card>
       {/* Over the card and not in it, since a button cannot hold another. */}
-      {toCall && (
+      {hasCall && (
         <View className="absolute bottom-2.5 right-gutter">
-          <CallButton person={toCall} look="icon" />
+          <AttentionCallButton job={job} onCallAround={onCallAround} />
         </View>
       )}
     </View>

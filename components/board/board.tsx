@@ -22,10 +22,14 @@ const PANEL_BREAKPOINT = 1260;
 
 const openJobPage = (jobId: string): void => router.push(`/dispatch/jobs/${jobId}`);
 
-type BoardProps = { date: CalendarDate; summary: Query<DaySummary> };
+type BoardProps = {
+  date: CalendarDate;
+  summary: Query<DaySummary>;
+  onCallAround: (jobId: string) => void;
+};
 
 /** One day's jobs: cards on a phone, and a table beside the sidebar. */
-export function Board({ date, summary }: BoardProps): ReactElement {
+export function Board({ date, summary, onCallAround }: BoardProps): ReactElement {
   const asTable = useHasSidebar();
   const hasPanel = useWindowDimensions().width >= PANEL_BREAKPOINT;
   const contentStyle = useContentStyle();
@@ -56,6 +60,7 @@ export function Board({ date, summary }: BoardProps): ReactElement {
     <NeedsAttention
       summary={summary.data}
       onOpenJob={openJob}
+      onCallAround={onCallAround}
       onShowAll={(attention) => showOnly({ attention })}
     />
   );
@@ -97,7 +102,7 @@ export function Board({ date, summary }: BoardProps): ReactElement {
             {job.status !== jobs.items[index - 1]?.status && (
               <SectionLabel>{sectionOf(job)}</SectionLabel>
             )}
-            <BoardCard job={job} onOpen={openJob} />
+            <BoardCard job={job} onOpen={openJob} onCallAround={onCallAround} />
           </View>
         )}
       />

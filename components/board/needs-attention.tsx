@@ -1,18 +1,13 @@
-import {
-  attentionKinds,
-  type Attention,
-  type BoardJob,
-  type DaySummary,
-} from '@earlybell/domain/contract/board';
+import { attentionKinds, type Attention, type DaySummary } from '@earlybell/domain/contract/board';
 import { formatName } from '@earlybell/domain/format';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { CallButton } from '@/components/contact/call-button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useNow } from '@/hooks/device/use-now';
+import { AttentionCallButton } from './attention-call-button';
 import { formatStart } from './job-standing';
 
 const othersWords: Record<Attention, string> = {
@@ -29,11 +24,11 @@ type AttentionCardProps = {
   kind: Attention;
   title: string;
   subtitle: string | string[];
-  person?: BoardJob['acceptedBy'];
+  call?: ReactNode;
   onPress: () => void;
 };
 
-function AttentionCard({ kind, person, ...row }: AttentionCardProps): ReactElement {
+function AttentionCard({ kind, call, ...row }: AttentionCardProps): ReactElement {
   return (
     <Card
       padded={false}
@@ -41,9 +36,9 @@ function AttentionCard({ kind, person, ...row }: AttentionCardProps): ReactEleme
     >
       <Icon {...looks[kind]} size={22} />
       <View className="flex-1">
-        <ListRow {...row} chevron={!person?.phoneE164} />
+        <ListRow {...row} chevron={!call} />
       </View>
-      {person && <CallButton person={person} look="icon" />}
+      {call}
     </Card>
   );
 }
@@ -51,12 +46,14 @@ function AttentionCard({ kind, person, ...row }: AttentionCardProps): ReactEleme
 type NeedsAttentionProps = {
   summary?: DaySummary;
   onOpenJob: (jobId: string) => void;
+  onCallAround: (jobId: string) => void;
   onShowAll: (attention: Attention) => void;
 };
 
 export function NeedsAttention({
   summary,
   onOpenJob,
+  onCallAround,
   onShowAll,
 }: NeedsAttentionProps): ReactElement | null {
   const now = useNow();
@@ -82,7 +79,7 @@ export function NeedsAttention({
                       : `${job.subject} still has no substitute`
                   }
                   subtitle={[job.school.name, formatStart(job, now)]}
-                  person={job.acceptedBy}
+                  call={<AttentionCallButton job={job} onCallAround={onCallAround} />}
                   onPress={() => onOpenJob(job.id)}
                 />
               ))}

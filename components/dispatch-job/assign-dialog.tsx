@@ -17,9 +17,19 @@ import { useAvailabilityCheck } from './use-availability-check';
 
 const assignForm = z.object({ person: pickedSubstitute });
 
-type AssignDialogProps = { job: JobRecord; suggested: Employee | null; onClose: () => void };
+type AssignDialogProps = {
+  job: JobRecord;
+  suggested: Employee | null;
+  onAssigned?: () => void;
+  onClose: () => void;
+};
 
-export function AssignDialog({ job, suggested, onClose }: AssignDialogProps): ReactElement {
+export function AssignDialog({
+  job,
+  suggested,
+  onAssigned,
+  onClose,
+}: AssignDialogProps): ReactElement {
   const toast = useToast();
   const assign = useJobAction('assign');
   const availability = useAvailabilityCheck();
@@ -35,6 +45,7 @@ export function AssignDialog({ job, suggested, onClose }: AssignDialogProps): Re
       const body = { employeeId: person.employeeId, allDays };
       await assign.mutateAsync({ params: { id: job.id }, body });
       onClose();
+      onAssigned?.();
       toast.show(`Assigned to ${formatName(person)}.`);
     },
   });

@@ -4,7 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { AssignDialog } from './assign-dialog';
 import { FreeAndNearby } from './free-and-nearby';
 
-export function FindSubstitute({ job }: { job: JobRecord }): ReactElement {
+type FindSubstituteProps = { job: JobRecord; onAssigned?: () => void };
+
+export function FindSubstitute({ job, onAssigned }: FindSubstituteProps): ReactElement {
   const [assigning, setAssigning] = useState<{ person: Employee | null }>();
   return (
     <>
@@ -16,6 +18,7 @@ export function FindSubstitute({ job }: { job: JobRecord }): ReactElement {
         <AssignDialog
           job={job}
           suggested={assigning.person}
+          onAssigned={onAssigned}
           onClose={() => setAssigning(undefined)}
         />
       )}

@@ -33,6 +33,44 @@ test('a sick call is released, and the fresh job goes to someone nearby', async 
   await expect(text(page, 'Cancelled · 1')).toBeVisible();
 });
 
+const CALL_AROUND = 'Call a substitute for Math at Lakeview Middle School';
+
+test('an urgent open job’s Call finds someone to phone and assign, from the board', async ({
+  server,
+  open,
+}) => {
+  await server.addSubstitute();
+  await server.addJob();
+  server.clock.set(chicagoTime('07:40'));
+  const page = await open('/dispatch', await server.addDispatcher());
+
+  await button(page, CALL_AROUND).first().click();
+  await expect(button(page, 'Call Ana Muñoz')).toBeVisible();
+  await tap(page, 'Assign Ana Muñoz');
+  await tapInDialog(page, 'Assign');
+
+  await expect(text(page, 'Filled · 1')).toBeVisible();
+  await expect(button(page, 'Close')).toHaveCount(0);
+  await expect(text(page, 'Needs attention')).toBeHidden();
+});
+
+test('a dispatcher who is calling around is told when someone accepts', async ({
+  server,
+  open,
+}) => {
+  const ana = await server.addSubstitute();
+  const job = await server.addJob();
+  server.clock.set(chicagoTime('07:40'));
+  const page = await open('/dispatch', await server.addDispatcher(), DESKTOP);
+  const sheet = page.getByRole('dialog');
+  await tap(page, CALL_AROUND);
+  await expect(button(sheet, 'Assign Ana Muñoz')).toBeVisible();
+
+  await ana.post(`/jobs/${job.id}/accept`);
+  await expect(text(sheet, 'This job no longer needs a substitute.')).toBeVisible();
+  await expect(button(sheet, 'Assign Ana Muñoz')).toBeHidden();
+});
+
 test('a job is posted by keyboard alone, and only once though the reply is lost', async ({
   server,
   open,
