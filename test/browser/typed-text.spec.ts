@@ -54,3 +54,42 @@ test('Preferences takes in a change from another phone and keeps what is being e
   await tap(page, 'Save');
   await expect(button(page, 'Filters: Art · 40 mi')).toBeVisible();
 });
+
+const guardedForms = [
+  {
+    add: 'addSubstitute',
+    from: '/jobs',
+    opener: /^Filters/,
+    form: '/preferences',
+    label: 'Home base',
+  },
+  {
+    add: 'addDispatcher',
+    from: '/dispatch/more',
+    opener: /^Settings/,
+    form: '/dispatch/settings',
+    label: 'First name',
+  },
+] as const;
+
+for (const { add, from, opener, form, label } of guardedForms) {
+  test(`after a browser’s Back from an edited ${form}, the address follows the answer`, async ({
+    server,
+    open,
+  }) => {
+    const page = await open(from, await server[add]());
+    await tap(page, opener);
+    await field(page, label).fill('Evan');
+
+    await page.goBack();
+    await tapInDialog(page, 'Keep editing');
+    await expect(page).toHaveURL(form);
+    await expect(field(page, label)).toHaveValue('Evan');
+    await expect(button(page, 'Keep editing')).toBeHidden();
+
+    await page.goBack();
+    await tapInDialog(page, 'Discard');
+    await expect(button(page, opener)).toBeVisible();
+    await expect(page).toHaveURL(from);
+  });
+}
