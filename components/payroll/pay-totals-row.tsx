@@ -12,7 +12,7 @@ export function PayTotalsRow({ totals }: { totals: PayTotals }): ReactElement {
         stats={[
           { label: 'People', value: people.toLocaleString('en-US') },
           { label: 'Timesheets', value: timesheets.toLocaleString('en-US') },
-          { label: 'Hours', value: formatDuration(minutes) },
+          { label: 'Hours', value: formatDuration(minutes), wide: true },
         ]}
       />
       {adjustments > 0 && (

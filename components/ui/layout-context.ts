@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 
 export const SidebarContext = createContext(false);
@@ -6,6 +6,8 @@ export const SidebarContext = createContext(false);
 export const ListedInSidebarContext = createContext(false);
 export const OnNavyContext = createContext(false);
 export const ContentStyleContext = createContext<ViewStyle>({});
+/** The hero, when the header has no room for it and the screen's list starts with it. */
+export const ListHeroContext = createContext<ReactNode>(null);
 
 /** True when the desktop sidebar is showing beside this screen. */
 export function useHasSidebar(): boolean {

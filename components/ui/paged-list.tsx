@@ -1,11 +1,11 @@
-import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { memo, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/device/use-pull-to-refresh';
 
 import { Divider } from './divider';
 import { FailureBanner } from './failure-banner';
-import { useContentStyle } from './layout-context';
+import { ListHeroContext, useContentStyle } from './layout-context';
 import { QueryState } from './query-state';
 import { Skeleton } from './skeleton';
 import { Slot } from './slot';
@@ -52,6 +52,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const { data, error, fetchStatus, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
   const contentStyle = useContentStyle();
+  const hero = useContext(ListHeroContext);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const { loadMore, ...paging } = usePaging(query, items.length);
 
@@ -83,6 +84,7 @@ export function PagedList<Item>({
       // Elements, not components: a new component each render would drop a search field's focus.
       ListHeaderComponent={
         <Slot space={variant === 'cards' ? 'below' : undefined}>
+          {hero}
           {header}
           {!isFetchNextPageError && failure}
         </Slot>

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTextScale } from '@/hooks/device/use-text-scale';
 import { classNames } from '@/utils/class-names';
 
 import { BackButton } from './back-button';
@@ -9,6 +10,9 @@ import { OnNavyContext, useHasSidebar } from './layout-context';
 import { ScrollArea } from './scroll-area';
 import { Slot } from './slot';
 import { Text } from './text';
+
+// Past this, a one-word title in the largest type would break in two on a small phone.
+const LARGE_TEXT_SCALE = 1.5;
 
 export type ScreenHeaderProps = {
   title: string;
@@ -27,7 +31,8 @@ export function ScreenHeader({
   hero,
 }: ScreenHeaderProps): ReactElement {
   const onNavy = !useHasSidebar();
-  const navyTitleVariant = back ? 'headline' : 'title';
+  const usualVariant = back ? 'headline' : 'title';
+  const navyTitleVariant = useTextScale() > LARGE_TEXT_SCALE ? 'heading' : usualVariant;
 
   return (
     <OnNavyContext value={onNavy}>
@@ -43,6 +48,7 @@ export function ScreenHeader({
             <Text
               variant={onNavy ? navyTitleVariant : 'display'}
               tone={onNavy ? 'inverse' : 'default'}
+              weight="bold"
               headingLevel={1}
             >
               {title}
@@ -54,7 +60,7 @@ export function ScreenHeader({
             </View>
           ) : null}
         </View>
-        {/* The hero gives way when large text or the keyboard leaves the page too little room. */}
+        {/* The hero gives way when a long name or the keyboard leaves the page too little room. */}
         <ScrollArea alwaysBounceVertical={false} className="rounded-b-card">
           <Slot space="above">{hero}</Slot>
         </ScrollArea>

@@ -1,15 +1,19 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { maxWidths, spacing } from '@/constants/theme';
+import { useTextScale } from '@/hooks/device/use-text-scale';
 
-import { ContentStyleContext, useHasSidebar } from './layout-context';
+import { ContentStyleContext, ListHeroContext, useHasSidebar } from './layout-context';
 import { ScreenFrame } from './screen-frame';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ScrollArea } from './scroll-area';
 import { Slot } from './slot';
+
+// A shorter window, or one with larger text, cannot spare the room to keep the hero in view.
+const HEIGHT_TO_PIN_HERO = 620;
 
 type ScreenProps = ScreenHeaderProps & {
   banner?: ReactNode;
@@ -22,6 +26,7 @@ type ScreenProps = ScreenHeaderProps & {
 };
 
 export function Screen({
+  hero,
   banner,
   footer,
   scroll = true,
@@ -32,7 +37,10 @@ export function Screen({
   const hasSidebar = useHasSidebar();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const room = useWindowDimensions().height / useTextScale();
 
+  const pinsHero = hasSidebar || room >= HEIGHT_TO_PIN_HERO;
+  const scrollingHero = !pinsHero && hero;
   const covered = hasSidebar ? insets.bottom : (tabBarHeight ?? insets.bottom);
   const column: ViewStyle = {
     width: '100%',
@@ -49,7 +57,7 @@ export function Screen({
   return (
     <ScreenFrame title={header.title}>
       <View className="shrink" style={column}>
-        <ScreenHeader {...header} />
+        <ScreenHeader {...header} hero={pinsHero && hero} />
       </View>
       <View className="min-h-[55%] flex-1 overflow-hidden rounded-t-sheet bg-sheet">
         <View className="max-h-[35%]" style={column}>
@@ -59,11 +67,16 @@ export function Screen({
         </View>
         {scroll ? (
           <ScrollArea contentContainerStyle={content}>
-            <View className="gap-3">{children}</View>
+            <View className="gap-3">
+              {scrollingHero}
+              {children}
+            </View>
           </ScrollArea>
         ) : (
           <ContentStyleContext value={content}>
-            <View className="flex-1">{children}</View>
+            <ListHeroContext value={scrollingHero}>
+              <View className="flex-1">{children}</View>
+            </ListHeroContext>
           </ContentStyleContext>
         )}
         {footer ? (

@@ -7,11 +7,14 @@ import { classNames } from '@/utils/class-names';
 import { Card } from './card';
 import { Text } from './text';
 
-export type Stat = { label: string; value: string | number; tone?: Tone };
+export type Stat = { label: string; value: string | number; tone?: Tone; wide?: boolean };
 
-function StripStat({ label, value, tone }: Stat): ReactElement {
+function StripStat({ label, value, tone, wide }: Stat): ReactElement {
   return (
-    <View accessible className="grow basis-[5rem] items-center gap-0.5">
+    <View
+      accessible
+      className={classNames('grow items-center gap-0.5', wide ? 'basis-[7rem]' : 'basis-[5rem]')}
+    >
       <Text variant="overline">{label}</Text>
       <Text variant="strong" tone={tone} className="text-center">
         {value}
@@ -22,7 +25,7 @@ function StripStat({ label, value, tone }: Stat): ReactElement {
 
 function HeroStat({ label, value }: Stat): ReactElement {
   return (
-    <View accessible className="min-w-[22%] grow max-[359px]:min-w-0">
+    <View accessible className="min-w-[4.375rem] grow max-[359px]:min-w-0">
       <Text variant="display" tone="inverse" className="max-[359px]:text-headline">
         {value}
       </Text>
