@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { weekdayOf } from '@earlybell/domain/calendar-date';
 import { assignmentRoutes } from '@earlybell/domain/contract/assignments';
 import { dispatchRoutes } from '@earlybell/domain/contract/dispatch';
 import { addMinutes, MS_PER_MINUTE, toInstant, type Instant } from '@earlybell/domain/instant';
@@ -8,6 +9,7 @@ import type { Context } from '../../server/context';
 import { dispatcher, substitutes } from './people';
 import { sampleSchools, TOWN, townTime } from './schools';
 import { act } from './steps';
+import { FRIDAY } from './timetable';
 
 const MINUTES_TO_TRY = 20;
 const SHIFT_MINUTES = 120;
@@ -36,6 +38,7 @@ export async function ensureShiftNow(context: Context): Promise<void> {
     townTime(date, '23:59'),
     ...held.filter((job) => job.endsAt > soon).map((job) => job.startsAt),
   );
+  const group = weekdayOf(date) > FRIDAY ? 'The weekend reading club' : 'A small reading group';
 
   await act(context, dispatcher, dispatchRoutes.post, {
     body: {
@@ -46,7 +49,7 @@ export async function ensureShiftNow(context: Context): Promise<void> {
       date,
       startTime: wallTimeAt(startsAt, TOWN.timeZone),
       endTime: wallTimeAt(endsAt, TOWN.timeZone),
-      notes: 'A small reading group in the library. Ring the bell at the side door.',
+      notes: `${group} meets in the library. Ring the bell at the side door.`,
       assignTo: substitutes.ana.employeeId,
     },
   });

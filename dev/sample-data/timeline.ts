@@ -12,12 +12,11 @@ import { dispatcher, substitutes } from './people';
 import { sampleId } from './sample-id';
 import { townTime } from './schools';
 import { step, type Step } from './steps';
-import { isAnaAway, jobsStarting, type SampleJob } from './timetable';
+import { FRIDAY, isAnaAway, jobsStarting, type SampleJob } from './timetable';
 import { DAYS_TO_APPROVE, workDay } from './work-day';
 
 const DAYS_BACK = 14;
 const DAYS_AHEAD = 21;
-const SUNDAY = 7;
 
 function booking({ school, postedOn, taker, takenOn, mishap, ...job }: SampleJob): Step[] {
   const { id: schoolId, startTime, endTime } = school;
@@ -39,6 +38,8 @@ const markAway = (date: CalendarDate): Step =>
     params: { date },
   });
 
+const sundayAfter = (friday: CalendarDate): CalendarDate => addDays(friday, 2);
+
 const closePayPeriod = (endDate: CalendarDate): Step =>
   step(townTime(addDays(endDate, DAYS_TO_APPROVE), '10:00'), dispatcher, payrollRoutes.close, {
     body: { id: sampleId(`${endDate} pay period`), endDate },
@@ -55,6 +56,9 @@ export function timeline(today: CalendarDate, ownDates: CalendarDate[]): Step[] 
   return [
     ...dates.flatMap(jobsStarting).flatMap((job) => [...booking(job), ...work(job)]),
     ...dates.filter(isAnaAway).map(markAway),
-    ...dates.filter((date) => weekdayOf(date) === SUNDAY).map(closePayPeriod),
+    ...dates
+      .filter((date) => weekdayOf(date) === FRIDAY)
+      .map(sundayAfter)
+      .map(closePayPeriod),
   ].sort((a, b) => a.at.localeCompare(b.at));
 }

@@ -11,7 +11,6 @@ import { sampleSchools, type SampleSchool } from './schools';
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = [1, 2, 3, 4];
 export const FRIDAY = 5;
-const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 const ANA_WORKS = [MONDAY, WEDNESDAY];
 const POSTED_DAYS_AHEAD = 7;
 
@@ -34,10 +33,10 @@ interface Slot {
 // prettier-ignore
 const SLOTS: Slot[] = [
   { taker: 'ana', subject: 'Science', schools: ['northside', 'mapleGrove', 'lakeview'], goesFast: ANA_WORKS, weekdays: ANA_WORKS },
-  // Open to Ana. A weekend program keeps the board from being empty on any day.
-  { taker: 'devon', subject: 'Math', schools: ['lakeview', 'cedarHill', 'orchardGate'], goesFast: ANA_WORKS, weekdays: EVERY_DAY, mishaps: { [MONDAY]: 'no_punch_out' } },
+  // Open to Ana.
+  { taker: 'devon', subject: 'Math', schools: ['lakeview', 'cedarHill', 'orchardGate'], goesFast: ANA_WORKS, mishaps: { [MONDAY]: 'no_punch_out' } },
   { taker: 'priya', subject: 'Science', schools: ['juniperPark', 'northside'], goesFast: [MONDAY], mishaps: { [TUESDAY]: 'off_site' } },
-  { taker: 'grace', subject: 'Reading', schools: ['willowCreek', 'harborPoint', 'mapleGrove'], takenDaysAhead: 3, goesFast: ANA_WORKS, weekdays: EVERY_DAY, mishaps: { [WEDNESDAY]: 'forgot_punch_in' } },
+  { taker: 'grace', subject: 'Reading', schools: ['willowCreek', 'harborPoint', 'mapleGrove'], takenDaysAhead: 3, goesFast: ANA_WORKS, mishaps: { [WEDNESDAY]: 'forgot_punch_in' } },
   // Hidden from Ana: by subject, by distance, and by her hiding the school.
   { taker: 'tom', subject: 'History', schools: ['cedarHill', 'northside'], takenDaysAhead: 4, mishaps: { [THURSDAY]: 'no_signal' } },
   { taker: 'luis', subject: 'Music', schools: ['juniperPark', 'willowCreek'], takenDaysAhead: 2, weekdays: [TUESDAY, THURSDAY, FRIDAY], mishaps: { [FRIDAY]: 'cancelled' } },
@@ -99,9 +98,9 @@ const threeDayJob = (monday: CalendarDate): SampleJob => ({
   notes: 'The teacher is at a training course. Plans for all three days are in the blue binder.',
   date: monday,
   moreDates: [addDays(monday, 1), addDays(monday, 2)],
-  postedOn: addDays(monday, -15),
+  postedOn: addDays(monday, -14),
   taker: substitutes.joan,
-  takenOn: addDays(monday, -7),
+  takenOn: addDays(monday, -6),
 });
 
 export function jobsStarting(date: CalendarDate): SampleJob[] {

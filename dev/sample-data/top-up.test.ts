@@ -43,6 +43,10 @@ async function expectAnaHasThingsToTry() {
   const offers: Offer[] = (await ana.get('/jobs')).body.items;
   const lengths = offers.filter((offer) => !offer.overlapDate).map((offer) => offer.days.length);
   expect(lengths, at).toEqual(expect.arrayContaining([1, 3]));
+  expect(
+    offers.filter(({ date }) => weekdayOf(date) > FRIDAY),
+    at,
+  ).toEqual([]);
   expect(Object.values((await ana.get('/jobs/missing')).body.hiddenBy), at).not.toContain(0);
 
   expect(
@@ -82,6 +86,9 @@ test('a first start, late on a Saturday, has something to show on every screen',
       'off_site',
       'sent_late',
     ]),
+  );
+  expect(items.filter(({ job }) => weekdayOf(job.date) > FRIDAY && job.date < saturday)).toEqual(
+    [],
   );
   const [lastPeriod] = (await marta.get('/dispatch/pay-periods')).body.items;
   const next = await marta.get(`/dispatch/pay-periods/preview?endDate=${saturday}`);
