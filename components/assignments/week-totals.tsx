@@ -13,10 +13,15 @@ import { useNow } from '@/hooks/device/use-now';
 const formatTotal = (week: WeekHours): string =>
   formatDuration(week.approvedMinutes + week.pendingMinutes);
 
-const formatSplit = (week: WeekHours): string[] =>
-  Object.entries({ approved: week.approvedMinutes, pending: week.pendingMinutes })
-    .filter(([, minutes]) => minutes > 0)
-    .map(([status, minutes]) => `${formatDuration(minutes)} ${status}`);
+function formatSplit(week: WeekHours): string[] {
+  const parts = Object.entries({
+    approved: week.approvedMinutes,
+    pending: week.pendingMinutes,
+  }).filter(([, minutes]) => minutes > 0);
+  return parts.map(
+    ([status, minutes]) => `${parts.length > 1 ? formatDuration(minutes) : 'All'} ${status}`,
+  );
+}
 
 export function ThisWeekHero(): ReactNode {
   const now = useNow();

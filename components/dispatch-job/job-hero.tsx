@@ -11,7 +11,7 @@ export function JobHero({ job }: { job: BoardJob }): ReactElement {
   const day = job.attention ? formatStart(job, now) : formatJobDay(job, now);
   return (
     <HeroCard
-      overline={`${day} · ${formatJobTimes(job)}`}
+      overline={[day, formatJobTimes(job)]}
       title={job.school.name}
       subtitle={`${formatClass(job)}\n${job.school.address}`}
     />

@@ -47,17 +47,12 @@ export function Banner({
       )}
     >
       <Icon name={icon ?? toneIcons[tone]} tone={tone} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <Text
-          variant="label"
-          tone={tone}
-          weight="medium"
-          className="shrink grow basis-[11rem] py-2.5"
-        >
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2.5">
+        <Text variant="label" tone={tone} weight="medium" className="shrink grow basis-[11rem]">
           {lead ? <Text variant="label" tone={tone} weight="bold">{`${lead} `}</Text> : null}
           {message}
         </Text>
-        {action && <Button variant="link" {...action} />}
+        {action && <Button variant="link" className="-my-2.5" {...action} />}
       </View>
       {onDismiss && (
         <IconButton icon="close" label="Dismiss" variant="plain" tone={tone} onPress={onDismiss} />

@@ -7,7 +7,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 type HeroCardProps = {
-  overline?: string;
+  overline?: string | string[];
   title?: string;
   subtitle?: string | string[];
   children?: ReactNode;
@@ -28,11 +28,7 @@ export function HeroCard({
       <View className="absolute -right-9 -top-16 h-[150px] w-[150px] rounded-full bg-white/[0.07]" />
       <View className="absolute -bottom-14 right-16 h-24 w-24 rounded-full bg-white/[0.07]" />
       <View className="flex-1 gap-0.5">
-        {overline ? (
-          <Text variant="overline" tone="onHero">
-            {overline}
-          </Text>
-        ) : null}
+        {overline ? <Facts variant="overline" tone="onHero" facts={[overline].flat()} /> : null}
         {title ? (
           <Text variant="headline" tone="inverse">
             {title}

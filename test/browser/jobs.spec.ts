@@ -15,7 +15,7 @@ test('Acceptance check 3: Match shown', async ({ server, open }) => {
   ];
   await postJob(dispatcher, await server.addSchool({ milesAway: 6 }));
   const page = await open('/jobs', ana);
-  await expect(rows(page)).toHaveText(
+  await expect(rows(page)).toHaveAccessibleName(
     /Lakeview Middle School.*Math · Grade 7.*Today · 8:00 AM – 3:00 PM.*6\.0 mi/,
   );
 

@@ -33,7 +33,7 @@ export default function AssignmentScreen(): ReactElement {
       hero={
         job && (
           <HeroCard
-            overline={`${formatJobDay(job, now)} · ${formatJobTimes(job)}`}
+            overline={[formatJobDay(job, now), formatJobTimes(job)]}
             title={job.school.name}
             subtitle={`${formatClass(job)}\n${job.school.address}`}
           />
