@@ -65,10 +65,13 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
   }
 
   const changes = report.added + report.updated;
+  // A problem such as a missing column stops the whole file, which "1 left out" would hide.
+  const blocker =
+    changes + report.unchanged === 0 && report.problems.length === 1 && report.problems[0];
   return (
     <Screen
       {...frame}
-      hero={<PreviewCounts report={report} />}
+      hero={!blocker && <PreviewCounts report={report} />}
       footer={
         <Button
           label={changes > 0 ? `Import ${formatCount(changes, 'row')}` : 'Nothing to import'}
@@ -91,7 +94,11 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
       {report.warnings.map((warning) => (
         <Banner key={warning} tone="warning" message={warning} />
       ))}
-      <ProblemList problems={report.problems} />
+      {blocker ? (
+        <Banner tone="danger" lead={`Row ${blocker.row}.`} message={blocker.message} />
+      ) : (
+        <ProblemList problems={report.problems} />
+      )}
       <ColumnChoices
         kind={kind}
         headings={report.headings}

@@ -9,8 +9,10 @@ const FIRST_ROWS = 3;
 const MORE_ROWS = 50;
 
 export function ProblemList({ problems }: { problems: RowProblem[] }): ReactNode {
-  const [shown, setShown] = useState(FIRST_ROWS);
+  const [wanted, setWanted] = useState(FIRST_ROWS);
   if (problems.length === 0) return null;
+  // One last row takes no more room than the button that would show it.
+  const shown = problems.length === wanted + 1 ? problems.length : wanted;
   const more = Math.min(problems.length - shown, MORE_ROWS);
 
   return (
@@ -30,7 +32,7 @@ export function ProblemList({ problems }: { problems: RowProblem[] }): ReactNode
           <Button
             variant="link"
             label={`Show ${more} more`}
-            onPress={() => setShown(shown + more)}
+            onPress={() => setWanted(shown + more)}
           />
         )}
       </RowGroup>

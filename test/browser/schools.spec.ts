@@ -1,3 +1,4 @@
+import { csv } from '../support/spreadsheets';
 import { button, fillIn, openTab, tap, text } from './support/actions';
 import { DESKTOP, expect, test } from './support/fixtures';
 
@@ -30,4 +31,19 @@ test('dispatch adds a school by its ZIP, pastes its coordinates, retires it and 
   await tap(page, 'Bring back');
   await openTab(page, 'In use');
   await expect(school).toBeVisible();
+});
+
+test('a file with no column of names says so, and not that one row is left out', async ({
+  server,
+  open,
+}) => {
+  const page = await open('/dispatch/schools/import', await server.addDispatcher());
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Choose a file');
+  const buffer = csv('Emp No,Status', '3001,Active', '3002,Active');
+  await (await chooser).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer });
+
+  await expect(page.getByRole('alert')).toContainText('No column was found');
+  await expect(text(page, 'Left out')).toBeHidden();
+  await expect(button(page, 'Nothing to import')).toBeDisabled();
 });
