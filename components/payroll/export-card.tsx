@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
 import { StatRow } from '@/components/ui/stat-row';
+import { Text } from '@/components/ui/text';
 import { useTimesheetCounts } from '@/hooks/api/timesheets';
 import { FileButtons } from './file-buttons';
 
@@ -33,7 +34,11 @@ export function ExportCard({ period, onChange }: PeriodChoice): ReactElement {
                 action={{ label: 'Review', onPress: review }}
               />
             )}
-            <FileButtons source={period} action="Export" />
+            {approved > 0 ? (
+              <FileButtons source={period} action="Export" />
+            ) : (
+              <Text tone="secondary">These days have no approved hours to export.</Text>
+            )}
           </>
         )}
       </QueryState>

@@ -24,6 +24,7 @@ export function SchoolField({ autoFocus }: { autoFocus: boolean }): ReactElement
 
   return (
     <SchoolPicker
+      ref={field.ref}
       label="School"
       autoFocus={autoFocus}
       value={field.value}

@@ -51,6 +51,7 @@ export function CloseSchools({ date, onClosed }: CloseSchoolsProps): ReactElemen
         const count =
           chosen?.reduce((sum, school) => sum + school.jobCount, 0) ?? counts.open + counts.filled;
         const label = `Cancel ${formatCount(count, 'job')}`;
+        const whyNot = chosen?.length === 0 ? 'Choose a school first' : 'No jobs to cancel';
         const where = chosen ? formatCount(chosen.length, 'school') : 'all schools';
         return (
           <>
@@ -82,7 +83,7 @@ export function CloseSchools({ date, onClosed }: CloseSchoolsProps): ReactElemen
             </Card>
             <Button
               variant="dangerFilled"
-              label={count > 0 ? label : 'No jobs to cancel'}
+              label={count > 0 ? label : whyNot}
               disabled={count === 0}
               onPress={form.submit}
             />

@@ -62,7 +62,7 @@ export function NotReached({ date }: { date: CalendarDate }): ReactElement {
           icon="checkmark-done-outline"
           tone="success"
           title="Nobody to call"
-          message="A notice went out to everyone whose job on this day was cancelled."
+          message="If a job on this day is cancelled and no notice reaches its substitute, they are listed here."
         />
       }
     />

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 const flagLabels: Record<Flag, string> = {
   missing_punch_out: 'No punch-out',
   no_punches: 'No punches',
-  disputed: 'Hours wrong?',
+  disputed: 'Disputed',
   conflict: 'Conflict',
   late_punch_out: 'Late punch-out',
   off_site: 'Off site',

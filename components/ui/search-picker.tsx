@@ -1,4 +1,12 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Platform, View, type TextInput } from 'react-native';
 
 import { useDebounced } from '@/hooks/use-debounced';
@@ -24,6 +32,7 @@ export function usePickerSearch(): PickerSearch {
 }
 
 export type PickerProps<Item> = {
+  ref?: Ref<Pick<TextInput, 'focus'>>;
   label: string;
   value: Item | null;
   onChange: (item: Item | null) => void;
@@ -46,6 +55,7 @@ type SearchPickerProps<Item> = PickerProps<Item> & {
 
 /** Picks one of a long list by typing. The arrow keys and Enter work as in a browser's own list. */
 export function SearchPicker<Item extends { id: string }>({
+  ref,
   value,
   onChange,
   onSubmit,
@@ -72,6 +82,8 @@ export function SearchPicker<Item extends { id: string }>({
     onChange(item);
     if (Platform.OS !== 'web') input.current?.blur();
   }
+
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
 
   // A moment late, so that a sheet can first note where the focus is to return.
   useEffect(() => {

@@ -119,7 +119,8 @@ test('a range of weekdays is posted without its holiday, assigned, and cut short
   const marta = await server.addDispatcher();
   const page = await open('/dispatch/post-job', marta);
 
-  await field(page, 'School').click();
+  await tap(page, 'Publish');
+  await expect(field(page, 'School')).toBeFocused();
   await tap(page, /^Lakeview Middle School/);
   await tap(page, 'Subject: Choose');
   await choose(page, 'Science');
@@ -168,6 +169,7 @@ test('a snow day closes the chosen schools, and lists whom no notice reached', a
 
   await tap(page, 'Snow day');
   await choose(page, 'Only some');
+  await expect(button(page, 'Choose a school first')).toBeDisabled();
   await tap(page, /^Cedar Hill Middle School/);
   await tap(page, 'Cancel 2 jobs');
   await tapInDialog(page, 'Cancel 2 jobs');

@@ -102,6 +102,7 @@ test('a missing punch-out is flagged, edited and paid, and the phone’s own doe
   await punch('out', '15:04');
   await page.reload();
   await expect(text(page, '1 timesheet is still pending')).toBeVisible();
+  await expect(text(page, 'no approved hours to export')).toBeVisible();
   await tap(page, 'Review');
   await expect(text(page, 'arrived after the edit')).toBeVisible();
   expect(await approveAndExport()).toMatchObject([{ Minutes: '420' }]);
