@@ -4,13 +4,13 @@ import type { ReadAnswer, ReadRequest } from './read-apart';
 import { formats } from './reading/formats';
 import { readFile } from './reading/read-file';
 
-async function answer({ kind, file, columns }: ReadRequest): Promise<ReadAnswer<unknown>> {
+function answer({ kind, file, columns }: ReadRequest): ReadAnswer<unknown> {
   try {
-    return { contents: readFile<unknown>(await formats[kind](), Buffer.from(file), columns) };
+    return { contents: readFile<unknown>(formats[kind], Buffer.from(file), columns) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { refusal: [error.status, error.code, error.message, error.fields] };
   }
 }
 
-process.on('message', async (request: ReadRequest) => process.send?.(await answer(request)));
+process.on('message', (request: ReadRequest) => process.send?.(answer(request)));

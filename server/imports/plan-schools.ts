@@ -7,9 +7,10 @@ import { schools } from '../db/schema';
 import { followMoves } from '../schools/follow-moves';
 import { hasMoved } from '../schools/locate-school';
 import { schoolColumns } from '../schools/school-rows';
+import type { PlacedSchool } from './place-schools';
 import { BATCH_ROWS, type Importer, type Plan } from './plan';
 import type { Numbered } from './reading/read-file';
-import { schoolFormat, type SchoolRow } from './reading/school-format';
+import { schoolKey } from './reading/school-format';
 
 async function moveSchools(tx: Transaction, moved: School[]): Promise<void> {
   await tx
@@ -27,14 +28,14 @@ async function moveSchools(tx: Transaction, moved: School[]): Promise<void> {
     .where(sql`${schools.id} = file.id`);
 }
 
-export async function planSchools({ tx }: Importer, rows: Numbered<SchoolRow>[]): Promise<Plan> {
+export async function planSchools({ tx }: Importer, rows: Numbered<PlacedSchool>[]): Promise<Plan> {
   const listed = await tx.select(schoolColumns).from(schools);
-  const schoolsByKey = new Map(listed.map((school) => [schoolFormat.identity.of(school), school]));
-  const added: SchoolRow[] = [];
+  const schoolsByKey = new Map(listed.map((school) => [schoolKey(school), school]));
+  const added: PlacedSchool[] = [];
   const moved: School[] = [];
 
   for (const { item } of rows) {
-    const school = schoolsByKey.get(schoolFormat.identity.of(item));
+    const school = schoolsByKey.get(schoolKey(item));
     if (!school) added.push(item);
     // A row without coordinates says nothing new about where a listed school is.
     else if (!item.approximate && hasMoved(school, item)) moved.push({ ...item, id: school.id });

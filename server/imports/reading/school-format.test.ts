@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
 import { csv, xlsx } from '../../../test/support/spreadsheets';
+import { placeSchools } from '../place-schools';
 import { readFile } from './read-file';
 import { schoolFormat } from './school-format';
 
-const schoolsIn = (file: Buffer) => readFile(schoolFormat, file).good.map(({ item }) => item);
+const read = (file: Buffer) => placeSchools(readFile(schoolFormat, file));
+const schoolsIn = async (file: Buffer) => (await read(file)).good.map(({ item }) => item);
 
 const ADDRESS = '12 Harbor St, Boston, MA 02128';
 const HARBOR = { name: 'Harbor School', address: ADDRESS, timeZone: 'America/New_York' };
@@ -95,22 +97,25 @@ test.each(
       ],
     }),
   }),
-)('a list with %s gives the same school', (_, file) => {
-  expect(schoolsIn(file)).toEqual([{ ...HARBOR, lat: 42.3888, lng: -71.0041, approximate: false }]);
+)('a list with %s gives the same school', async (_, file) => {
+  expect(await schoolsIn(file)).toEqual([
+    { ...HARBOR, lat: 42.3888, lng: -71.0041, approximate: false },
+  ]);
 });
 
 test.each(['2967094.37,790128.15', '0,0', '42.3888,', '95.2,-71.0041'])(
   '%s is not taken for coordinates, and the ZIP serves',
-  (numbers) => {
+  async (numbers) => {
     expect(
-      schoolsIn(csv('Name,Address,Latitude,Longitude', `Harbor School,"${ADDRESS}",${numbers}`)),
+      await schoolsIn(
+        csv('Name,Address,Latitude,Longitude', `Harbor School,"${ADDRESS}",${numbers}`),
+      ),
     ).toMatchObject([{ ...HARBOR, lat: expect.closeTo(42.37, 1), approximate: true }]);
   },
 );
 
-test('a school that is repeated or cannot be placed is a problem, and a namesake is not', () => {
-  const { good, problems } = readFile(
-    schoolFormat,
+test('a school that is repeated or cannot be placed is a problem, and a namesake is not', async () => {
+  const { good, problems } = await read(
     csv(
       'Name;Address',
       'Otis;9 Elm St, 60201',

@@ -2,16 +2,16 @@ import type { importFields } from '@earlybell/domain/contract/imports';
 import { schoolIdentity } from '@earlybell/domain/contract/schools';
 import type { School } from '@earlybell/domain/contract/shapes';
 import { parseDegrees, parsePosition, toPosition } from '@earlybell/domain/coordinates';
-import { milesBetween, type Position } from '@earlybell/domain/distance';
-import { findNamedTown, findPlace } from '../../places/geocode';
-import { locateSchool } from '../../schools/locate-school';
+import type { Position } from '@earlybell/domain/distance';
 import { checkSpelling } from './check-spelling';
-import { BadRow, checkRow, excerpt, withoutFiller, type FileFormat } from './file-format';
+import { checkRow, withoutFiller, type FileFormat } from './file-format';
 
-export type SchoolRow = Omit<School, 'id'>;
+export interface SchoolRow extends Pick<School, 'name' | 'address'> {
+  position: Position | null;
+}
+
 type Field = keyof typeof importFields.schools;
 
-const SAME_AREA_MILES = 100;
 // Open-data portals write an address and its "(lat, lng)" in one cell.
 const CLOSING_COORDINATES = /\([-\d., ]+,[-\d. ]+\)$/;
 
@@ -63,29 +63,8 @@ function readAddress(cell: (field: Field) => string): string {
   return hasTown ? join([street, zip], ' ') : join([street, join([town, zip], ' ')], ', ');
 }
 
-/** An American address with an eastern longitude has lost its minus sign, or has no degrees at all. */
-function nearItsAddress(position: Position, address: string): Position | null {
-  const place = position.lng > 0 && findPlace(address);
-  if (!place) return position;
-  const readings = [position, { ...position, lng: -position.lng }];
-  return readings.find((reading) => milesBetween(reading, place) < SAME_AREA_MILES) ?? null;
-}
-
-/** Nobody sees where an imported school lands, so a mistyped ZIP code must not move it. */
-function checkPlaceable(address: string): void {
-  const place = findPlace(address);
-  if (!place) {
-    throw new BadRow(
-      `“${excerpt(address)}” could not be placed. Add its ZIP code, or its latitude and longitude in degrees.`,
-    );
-  }
-  const town = findNamedTown(address);
-  if (town && milesBetween(place, town) > SAME_AREA_MILES) {
-    throw new BadRow(
-      `Its ZIP code is that of ${place.label}, far from ${town.label}. Correct one of them.`,
-    );
-  }
-}
+export const schoolKey = ({ name, address }: Pick<School, 'name' | 'address'>): string =>
+  `${name}\0${address}`.toLowerCase();
 
 export const schoolFormat: FileFormat<Field, SchoolRow> = {
   columnKinds: {
@@ -135,14 +114,9 @@ export const schoolFormat: FileFormat<Field, SchoolRow> = {
       address: readAddress(cell),
     });
     checkSpelling(name, address);
-    const given = toPosition(cell('lat'), cell('lng')) ?? positionIn(cell('coordinates'));
-    const exact = given && nearItsAddress(given, address);
-    if (!exact) checkPlaceable(address);
-    return { name, address, ...locateSchool(address, exact) };
+    const position = toPosition(cell('lat'), cell('lng')) ?? positionIn(cell('coordinates'));
+    return { name, address, position };
   },
 
-  identity: {
-    name: 'name and address',
-    of: ({ name, address }) => `${name}\0${address}`.toLowerCase(),
-  },
+  identity: { name: 'name and address', of: schoolKey },
 };
