@@ -1,6 +1,5 @@
 import type { PeriodSearch } from '@earlybell/domain/contract/timesheets';
 import { and, or, sql, type SQL } from 'drizzle-orm';
-import { isAmong } from '../db/conditions';
 import type { Queryable } from '../db/database';
 import { employees, jobs, schools, timesheets } from '../db/schema';
 import { matchesSearch } from '../db/search';
@@ -23,10 +22,10 @@ export async function inScope(
   const theirs = await narrowedBy(db, search);
   if (theirs) {
     const theirJobs = db
-      .select({ id: jobs.id })
+      .select({ date: jobs.date, id: jobs.id })
       .from(jobs)
       .where(and(theirs, within(jobs.date, period)));
-    return and(inPeriod, isAmong(timesheets.jobId, theirJobs));
+    return and(inPeriod, sql`(${timesheets.date}, ${timesheets.jobId}) in ${theirJobs}`);
   }
   const itMatches = db
     .select({ matches: sql`${matches}` })
